@@ -1,0 +1,119 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { getDayStartMs } from './calendarDays';
+import {
+  getOccupiedRange,
+  toDraft,
+  type Parent,
+  type SessionDraft,
+  type SleepSession,
+} from './session';
+import { compareByStart } from './sessionList';
+import { HOUR_MS, MINUTE_MS } from './timeRange';
+
+const DEFAULT_DRAFT_MS = HOUR_MS;
+const MIN_DEFAULT_DRAFT_MS = 5 * MINUTE_MS;
+
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
+export function getTimeOfDay(instantMs: number): TimeOfDay {
+  const date = new Date(instantMs);
+  return { hours: date.getHours(), minutes: date.getMinutes() };
+}
+
+function isInSameMinute(firstMs: number, secondMs: number): boolean {
+  return Math.floor(firstMs / MINUTE_MS) === Math.floor(secondMs / MINUTE_MS);
+}
+
+function hasTimeOfDay(instantMs: number, time: TimeOfDay): boolean {
+  const { hours, minutes } = getTimeOfDay(instantMs);
+  return hours === time.hours && minutes === time.minutes;
+}
+
+/** Returns the first occurrence of `time` on the local day of `dayMs`. */
+function setTimeOfDay(dayMs: number, { hours, minutes }: TimeOfDay): number {
+  return new Date(dayMs).setHours(hours, minutes, 0, 0);
+}
+
+/** Returns each occurrence of `time` on the local day of `dayMs`: two in a repeated hour. */
+function listOccurrences(dayMs: number, time: TimeOfDay): number[] {
+  const firstMs = setTimeOfDay(dayMs, time);
+  const shiftMinutes =
+    new Date(getDayStartMs(dayMs, 1)).getTimezoneOffset() - new Date(firstMs).getTimezoneOffset();
+  const secondMs = firstMs + shiftMinutes * MINUTE_MS;
+  return shiftMinutes > 0 && hasTimeOfDay(secondMs, time) ? [firstMs, secondMs] : [firstMs];
+}
+
+/** Moves `instantMs` to the local day of `dayMs`, at the same time of day. */
+export function applyPickedDay(instantMs: number, dayMs: number): number {
+  return isSameDay(instantMs, dayMs) ? instantMs : setTimeOfDay(dayMs, getTimeOfDay(instantMs));
+}
+
+/** Returns `time` on the day of `startMs`, or on the previous day when that is in the future. */
+export function applyPickedStartTime(startMs: number, time: TimeOfDay, nowMs: number): number {
+  if (hasTimeOfDay(startMs, time)) return startMs;
+  const pickedMs = setTimeOfDay(startMs, time);
+  return pickedMs > nowMs ? setTimeOfDay(getDayStartMs(startMs, -1), time) : pickedMs;
+}
+
+/** Returns the first occurrence of `time` after the start of `draft`. */
+export function applyPickedEndTime({ startMs, endMs }: SessionDraft, time: TimeOfDay): number {
+  const isUnchanged = endMs !== null && hasTimeOfDay(endMs, time);
+  // A sleep of a few seconds ends in the minute of its start.
+  if (isUnchanged && endMs > startMs && isInSameMinute(endMs, startMs)) return endMs;
+  const pickedMs =
+    listOccurrences(startMs, time).find((occurrenceMs) => occurrenceMs > startMs) ??
+    setTimeOfDay(getDayStartMs(startMs, 1), time);
+  return isUnchanged && isInSameMinute(endMs, pickedMs) ? endMs : pickedMs;
+}
+
+/**
+ * Moves each time that differs from `initialDraft` to a neighbour's boundary in the same minute,
+ * because the picker cannot select seconds.
+ */
+export function snapToNeighbours(
+  draft: SessionDraft,
+  initialDraft: SessionDraft,
+  otherSessions: SleepSession[],
+): SessionDraft {
+  const isStartPicked = draft.startMs !== initialDraft.startMs;
+  const pickedEndMs = draft.endMs === initialDraft.endMs ? null : draft.endMs;
+  if (!isStartPicked && pickedEndMs === null) return draft;
+
+  const neighbours = otherSessions.filter(({ parent }) => parent === draft.parent).map(toDraft);
+  const previousEndsMs = neighbours
+    .map((neighbour) => getOccupiedRange(neighbour).endMs)
+    .filter((endMs) => isStartPicked && isInSameMinute(endMs, draft.startMs));
+  const nextStartsMs = neighbours
+    .map((neighbour) => neighbour.startMs)
+    .filter((startMs) => pickedEndMs !== null && isInSameMinute(startMs, pickedEndMs));
+  return {
+    parent: draft.parent,
+    startMs: Math.max(draft.startMs, ...previousEndsMs),
+    endMs: nextStartsMs.length > 0 ? Math.min(...nextStartsMs) : draft.endMs,
+  };
+}
+
+/** Returns the hour up to `nowMs`, shortened or moved back into the latest gap between sessions. */
+export function createDefaultDraft(
+  sessions: SleepSession[],
+  parent: Parent,
+  nowMs: number,
+): SessionDraft {
+  const newestFirst = sessions
+    .filter((session) => session.parent === parent)
+    .sort(compareByStart)
+    .reverse();
+  let endMs = nowMs;
+  for (const session of newestFirst) {
+    const occupied = getOccupiedRange(toDraft(session));
+    if (endMs - occupied.endMs >= MIN_DEFAULT_DRAFT_MS) {
+      return { parent, startMs: Math.max(occupied.endMs, endMs - DEFAULT_DRAFT_MS), endMs };
+    }
+    endMs = Math.min(endMs, occupied.startMs);
+  }
+  return { parent, startMs: endMs - DEFAULT_DRAFT_MS, endMs };
+}

@@ -1,0 +1,31 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createNotice, type AppState, type NoticeContent } from './appState';
+
+interface Change {
+  /** Writes to storage. Throws on failure. */
+  persist(): void;
+  nextState: Partial<AppState>;
+  successNotice?: NoticeContent;
+  failureNotice?: NoticeContent;
+}
+
+/**
+ * The only write path: persists first and updates memory afterwards. Every write replaces the
+ * notice, which cancels a pending Undo. Returns false when the write failed.
+ */
+export function commitChange(
+  store: StoreApi<AppState>,
+  nowMs: number,
+  { persist, nextState, successNotice, failureNotice = { kind: 'saveFailed' } }: Change,
+): boolean {
+  try {
+    persist();
+  } catch {
+    store.setState({ nowMs, notice: createNotice(failureNotice, nowMs) });
+    return false;
+  }
+  const notice = successNotice ? createNotice(successNotice, nowMs) : null;
+  store.setState({ ...nextState, nowMs, notice });
+  return true;
+}
