@@ -8,13 +8,14 @@ import { saveValue } from '../storage/saveValue';
 import { selectActiveNotice, type AppState } from './appState';
 import { commitChange } from './commitChange';
 import { createSessionActions, type SessionActions } from './createSessionActions';
+import { createTransferActions, type TransferActions } from './createTransferActions';
 
 export type StoreDependencies = Pick<
   AppDependencies,
   'storage' | 'clock' | 'deviceLocale' | 'display' | 'fileTransfer' | 'generateId'
 >;
 
-export interface AppActions extends SessionActions {
+export interface AppActions extends SessionActions, TransferActions {
   /** Returns false when the write failed. Throws when `changes` gives invalid settings. */
   saveSettings(changes: Partial<Settings>): boolean;
   /** Returns false when the data could not be erased. */
@@ -63,6 +64,7 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
 
   const actions: AppActions = {
     ...createSessionActions(store, dependencies),
+    ...createTransferActions(store, dependencies),
 
     saveSettings(changes) {
       const settings = settingsSchema.parse({ ...store.getState().settings, ...changes });
