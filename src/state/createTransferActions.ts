@@ -3,8 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { MAX_FILE_BYTES } from '../domain/csv/csvFormat';
 import { formatSleepLog } from '../domain/csv/formatSleepLog';
-import type { ImportRow, ParsedLog } from '../domain/csv/importTypes';
-import { parseSleepLog } from '../domain/csv/parseSleepLog';
+import type { ImportRow } from '../domain/csv/importTypes';
+import { parseSleepLog, type ParsedLog } from '../domain/csv/parseSleepLog';
 import { planImport } from '../domain/csv/planImport';
 import { createSession } from '../domain/session';
 import { getParentNames } from '../domain/settings';

@@ -37,5 +37,3 @@ export interface SessionRow {
 }
 
 export type ImportRow = SessionRow | RejectedRow;
-
-export type ParsedLog = { rows: ImportRow[] } | { error: ImportError };

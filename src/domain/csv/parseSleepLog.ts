@@ -1,6 +1,6 @@
 import { PARENTS } from '../session';
 import { unescapeName } from './escapeName';
-import type { ImportRow, ParsedLog, SessionRow } from './importTypes';
+import type { ImportError, ImportRow, SessionRow } from './importTypes';
 import { inferDateOrder, type DateOrder } from './parseDate';
 import { parseTable, type TableRow } from './parseTable';
 import { parseTimestamp, type Timestamp } from './parseTimestamp';
@@ -8,6 +8,8 @@ import { resolveTimestamp } from './resolveTimestamp';
 
 /** What a UTF-8 decoder substitutes for an invalid byte. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
+
+export type ParsedLog = { rows: ImportRow[] } | { error: ImportError };
 
 interface TimestampedRow {
   row: TableRow;
