@@ -10,6 +10,7 @@ import {
 } from './session';
 import { compareByStart } from './sessionList';
 import { HOUR_MS, MINUTE_MS } from './timeRange';
+import { validateDuration } from './validateSession';
 
 const DEFAULT_DRAFT_MS = HOUR_MS;
 const MIN_DEFAULT_DRAFT_MS = 5 * MINUTE_MS;
@@ -59,11 +60,11 @@ export function applyPickedStartTime(startMs: number, time: TimeOfDay, nowMs: nu
   return pickedMs > nowMs ? setTimeOfDay(getDayStartMs(startMs, -1), time) : pickedMs;
 }
 
-/** Returns the first occurrence of `time` after the start of `draft`. */
+/** Returns the first occurrence of `time` after `startMs`, or `endMs` when that is unchanged. */
 export function applyPickedEndTime({ startMs, endMs }: SessionDraft, time: TimeOfDay): number {
   const isUnchanged = endMs !== null && hasTimeOfDay(endMs, time);
-  // A sleep of a few seconds ends in the minute of its start.
-  if (isUnchanged && endMs > startMs && isInSameMinute(endMs, startMs)) return endMs;
+  // A valid end need not be the first occurrence: it can lie in a repeated hour.
+  if (isUnchanged && validateDuration(startMs, endMs) === null) return endMs;
   const pickedMs =
     listOccurrences(startMs, time).find((occurrenceMs) => occurrenceMs > startMs) ??
     setTimeOfDay(getDayStartMs(startMs, 1), time);

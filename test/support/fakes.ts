@@ -106,3 +106,18 @@ export function createFakeDependencies({ settings, sessions, nowMs, ...overrides
 export function readStoredValue(storage, key) {
   return JSON.parse(storage.main.getString(key) ?? 'null');
 }
+
+/** `main` and `backup` map keys to raw values, which need not be JSON. */
+export function createRawStorage({ main = {}, backup = {} } = {}) {
+  return { main: createInMemoryStore(main), backup: createInMemoryStore(backup) };
+}
+
+/** The inverse of `createRawStorage`. */
+export function dumpStorage({ main, backup }) {
+  return { main: Object.fromEntries(main.values), backup: Object.fromEntries(backup.values) };
+}
+
+export function listQuarantinedValues(storage) {
+  const entries = [...storage.main.values].filter(([key]) => key.startsWith('quarantine.'));
+  return entries.map(([, rawValue]) => rawValue);
+}
