@@ -20,6 +20,9 @@ export function commitChange(
   { persist, nextState, successNotice, failureNotice = { kind: 'saveFailed' } }: Change,
 ): boolean {
   try {
+    // Without loaded data, a write would replace the stored values with the empty initial state.
+    const { loadStatus } = store.getState();
+    if (loadStatus !== 'loaded') throw new Error(`Cannot write while loadStatus=${loadStatus}`);
     persist();
   } catch {
     store.setState({ nowMs, notice: createNotice(failureNotice, nowMs) });
