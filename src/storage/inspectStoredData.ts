@@ -53,6 +53,17 @@ function salvageRecords(rawValue: string): unknown[] {
   return (rawValue.match(/\{[^{}]*\}/g) ?? []).map(parseJson);
 }
 
+/**
+ * Sessions salvaged from an unparsable main value replace their copies in the backup, which is
+ * stale after a failed backup write.
+ */
+function collectRecords({ source, unparsableValues }: StoredValue<unknown[]>): unknown[] {
+  const salvagedSessions = selectValidSessions(unparsableValues.flatMap(salvageRecords));
+  const salvagedIds = new Set<unknown>(salvagedSessions.map(({ id }) => id));
+  const isSalvaged = (record: unknown): boolean => isObject(record) && salvagedIds.has(record.id);
+  return [...salvagedSessions, ...(source?.value ?? []).filter((record) => !isSalvaged(record))];
+}
+
 /** Reads and validates the stored data without writing. Throws when a read fails. */
 export function inspectStoredData(
   storage: StorageInstances,
@@ -63,15 +74,14 @@ export function inspectStoredData(
   const { data: settings, success } = settingsSchema.safeParse(storedSettings.source?.value);
 
   const storedSessions = readValue(storage, 'sessions', Array.isArray);
-  const records =
-    storedSessions.source?.value ?? storedSessions.unparsableValues.flatMap(salvageRecords);
+  const records = collectRecords(storedSessions);
   const sessions = selectValidSessions(records);
   const invalidCount = records.length - sessions.length;
-  const isSalvaged = !storedSessions.source && storedSessions.unparsableValues.length > 0;
+  const isCountUnknown = !storedSessions.source && storedSessions.unparsableValues.length > 0;
 
   return {
     settings: createInspection(storedSettings, settings ?? DEFAULT_SETTINGS, success),
     sessions: createInspection(storedSessions, sessions, invalidCount === 0),
-    invalidSessionCount: isSalvaged ? null : invalidCount,
+    invalidSessionCount: isCountUnknown ? null : invalidCount,
   };
 }
