@@ -135,8 +135,8 @@ function renderAndroidWidget(props: WidgetProps, environment: WidgetEnvironment)
         {renderGap()}
         <Row>
           {entry.parents.map((parent) => (
-            <Column key={parent.name} modifiers={[width(columnWidth), padding(0, 0, 6, 0)]}>
-              {renderName(parent, 16)}
+            <Column key={parent.name} modifiers={[width(columnWidth), padding(0, 0, 8, 0)]}>
+              <Box modifiers={[padding(0, 0, 8, 0)]}>{renderName(parent, 16)}</Box>
               <Row verticalAlignment="center">
                 {renderBoldText(parent.debt, debtSize, colors.text)}
                 {parent.debtSuffix && (
@@ -159,7 +159,8 @@ function renderAndroidWidget(props: WidgetProps, environment: WidgetEnvironment)
         </Row>
         {renderGap()}
         <Row>
-          {renderBoldText(`${labels.longerBlock} `, 14, colors.text)}
+          {renderBoldText(labels.longerBlock, 14, colors.text)}
+          <Spacer modifiers={[width(4)]} />
           {renderBoldText(entry.longerBlock.text, 14, entry.longerBlock.color)}
         </Row>
       </Column>
@@ -172,7 +173,7 @@ function renderAndroidWidget(props: WidgetProps, environment: WidgetEnvironment)
         {renderCaption(labels.title, 12)}
         {renderGap()}
         {renderBoldText(labels.setupTitle, isMedium ? 20 : 16, colors.text)}
-        <Text color={colors.textMuted} style={{ fontSize: 13 }}>
+        <Text color={colors.textMuted} maxLines={2} style={{ fontSize: 13 }}>
           {labels.setupHint}
         </Text>
       </Column>

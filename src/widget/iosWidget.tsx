@@ -63,6 +63,12 @@ function renderIosWidget(props: WidgetProps, environment: IosEnvironment): JSX.E
     return <Text modifiers={createTextModifiers(size, weight, color)}>{text}</Text>;
   }
 
+  /** Keeps its full width, so that the text beside it is truncated instead. */
+  function renderFixedText(text: string, size: number, weight: FontWeight): JSX.Element {
+    const modifiers = createTextModifiers(size, weight, colors.text).concat(fixedSize());
+    return <Text modifiers={modifiers}>{text}</Text>;
+  }
+
   function renderCaption(text: string, size: number): JSX.Element {
     return renderText(text, size, 'medium', colors.textMuted);
   }
@@ -116,7 +122,7 @@ function renderIosWidget(props: WidgetProps, environment: IosEnvironment): JSX.E
           <HStack
             key={parent.name}
             spacing={0}
-            modifiers={[frame({ maxHeight: Infinity })].concat(createParentModifiers(parent))}
+            modifiers={createParentModifiers(parent).concat(frame({ maxHeight: Infinity }))}
           >
             <VStack
               alignment="leading"
@@ -163,11 +169,11 @@ function renderIosWidget(props: WidgetProps, environment: IosEnvironment): JSX.E
             >
               {renderName(parent, 16)}
               <HStack alignment="firstTextBaseline" spacing={4}>
-                {renderText(parent.debt, hasDebtSuffix ? 28 : 38, 'bold', colors.text)}
+                {renderFixedText(parent.debt, hasDebtSuffix ? 26 : 38, 'bold')}
                 {parent.debtSuffix && renderCaption(parent.debtSuffix, 11)}
               </HStack>
-              <HStack spacing={0}>
-                {renderCaption(parent.sleep ? `${parent.status} · ` : parent.status, 13)}
+              <HStack spacing={3}>
+                {renderCaption(parent.sleep ? `${parent.status} ·` : parent.status, 13)}
                 {parent.sleep && renderDuration(parent.sleep, entry, 'relative', 13)}
               </HStack>
             </VStack>
@@ -175,9 +181,7 @@ function renderIosWidget(props: WidgetProps, environment: IosEnvironment): JSX.E
         </HStack>
         <Spacer minLength={0} />
         <HStack spacing={4} modifiers={[accessibilityElement('combine')]}>
-          <HStack modifiers={[fixedSize()]}>
-            {renderText(labels.longerBlock, 15, 'semibold', colors.text)}
-          </HStack>
+          {renderFixedText(labels.longerBlock, 15, 'semibold')}
           {renderText(entry.longerBlock.text, 15, 'semibold', entry.longerBlock.color)}
         </HStack>
       </VStack>
