@@ -1,0 +1,28 @@
+import { useAppState } from '../../AppContext';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../theme/metrics';
+
+interface TimelineMetrics {
+  hourHeight: number;
+  /** The width of the column of hour labels, including the screen's padding. */
+  axisWidth: number;
+  /** The height of one line of a bar's label. */
+  lineHeight: number;
+  /** True when a lane is wide enough for a session's start and end. */
+  canShowTimes: boolean;
+}
+
+export const LANE_GAP = 10;
+
+export function useTimelineMetrics(): TimelineMetrics {
+  const { width, fontScale } = useLayout();
+  const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
+  const axisWidth = SPACING.screen + (uses24HourClock ? 54 : 66) * fontScale;
+  const laneWidth = (width - axisWidth - LANE_GAP - SPACING.screen) / 2;
+  return {
+    hourHeight: 44 * Math.max(1, fontScale),
+    axisWidth,
+    lineHeight: 20 * fontScale,
+    canShowTimes: laneWidth / fontScale >= 100,
+  };
+}

@@ -1,0 +1,137 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { calculateDailyTotals, getDayStartMs, type DailyTotal } from '../../../domain/calendarDays';
+import { formatHoursMinutes } from '../../../domain/formatDuration';
+import { PARENTS } from '../../../domain/session';
+import { useAppState } from '../../AppContext';
+import { ParentName } from '../../components/ParentName';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useParentNames } from '../../hooks/useParentNames';
+import { formatSpokenDailyTotal } from '../../messages/sessionMessages';
+import { RADII, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { TotalsCard } from './TotalsCard';
+
+const DAY_COUNT = 7;
+const PLOT_HEIGHT = 124;
+const PLOT_PADDING = 8;
+// Below this width, in points at the default text size, weekday names do not fit their columns.
+const MIN_WEEKDAY_LABEL_WIDTH = 340;
+
+export function DailyChart(): ReactElement {
+  const palette = useTheme();
+  const formatter = useFormatter();
+  const names = useParentNames();
+  const { width, fontScale } = useLayout();
+  const sessions = useAppState((state) => state.sessions);
+  const nowMs = useAppState((state) => state.nowMs);
+  const targetMinutes = useAppState((state) => state.settings.targetMinutes);
+  const [selectedStartMs, setSelectedStartMs] = useState<number>();
+
+  const days = calculateDailyTotals(sessions, getDayStartMs(nowMs, 1 - DAY_COUNT), nowMs);
+  const today = days.at(-1);
+  const selectedDay = days.find(({ day }) => day.startMs === selectedStartMs) ?? today;
+  const totalsMin = days.flatMap(({ totalMin }) => [totalMin.A, totalMin.B]);
+  const pointsPerMinute = PLOT_HEIGHT / Math.max(targetMinutes, ...totalsMin);
+
+  function getAxisLabel(dailyTotal: DailyTotal): string {
+    const { startMs } = dailyTotal.day;
+    if (width / fontScale < MIN_WEEKDAY_LABEL_WIDTH) return String(new Date(startMs).getDate());
+    return dailyTotal === today ? 'Today' : formatter.formatWeekday(startMs);
+  }
+
+  return (
+    <TotalsCard title="Sleep per day" note={`- - target ${formatHoursMinutes(targetMinutes)}`}>
+      {selectedDay && (
+        <View aria-hidden style={styles.readout}>
+          <Text variant="bodyStrong" style={styles.readoutDate}>
+            {selectedDay === today ? 'Today so far' : formatter.formatDate(selectedDay.day.startMs)}
+          </Text>
+          {PARENTS.map((parent) => (
+            <Text key={parent} variant="bodyStrong">
+              <ParentName parent={parent} variant="body" />{' '}
+              {formatHoursMinutes(selectedDay.totalMin[parent])}
+            </Text>
+          ))}
+        </View>
+      )}
+      <View style={styles.plot}>
+        {days.map((dailyTotal) => (
+          <Touchable
+            key={dailyTotal.day.startMs}
+            aria-label={formatSpokenDailyTotal(dailyTotal, names, formatter)}
+            onPress={() => setSelectedStartMs(dailyTotal.day.startMs)}
+            style={[
+              styles.day,
+              dailyTotal === selectedDay && { backgroundColor: palette.surfaceRaised },
+            ]}
+          >
+            <View style={styles.bars}>
+              {PARENTS.map((parent) => (
+                <View
+                  key={parent}
+                  style={[
+                    styles.bar,
+                    {
+                      height: dailyTotal.totalMin[parent] * pointsPerMinute,
+                      backgroundColor: palette.parents[parent].accent,
+                    },
+                  ]}
+                />
+              ))}
+            </View>
+            <Text
+              variant="minimum"
+              isMuted={dailyTotal !== selectedDay}
+              isCentered
+              numberOfLines={1}
+            >
+              {getAxisLabel(dailyTotal)}
+            </Text>
+          </Touchable>
+        ))}
+        <View
+          style={[
+            styles.targetLine,
+            { top: PLOT_PADDING + PLOT_HEIGHT - targetMinutes * pointsPerMinute - 1 },
+          ]}
+        >
+          <Svg aria-hidden width="100%" height={2}>
+            <Line x1={0} y1={1} x2="100%" y2={1} stroke={palette.textMuted} strokeDasharray="4 4" />
+          </Svg>
+        </View>
+      </View>
+    </TotalsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.gap,
+    paddingVertical: 6,
+  },
+  readoutDate: { flexGrow: 1 },
+  plot: { flexDirection: 'row', marginHorizontal: -SPACING.small, marginBottom: -4 },
+  day: { flex: 1, gap: 4, borderRadius: RADII.bar, paddingTop: PLOT_PADDING, paddingBottom: 6 },
+  bars: {
+    height: PLOT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 3,
+  },
+  bar: { width: 13, minHeight: 2, borderRadius: 4 },
+  targetLine: {
+    position: 'absolute',
+    left: SPACING.small,
+    right: SPACING.small,
+    pointerEvents: 'none',
+  },
+});
