@@ -6,6 +6,16 @@ import path from 'node:path';
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const COMMAND_TIMEOUT_MS = 600_000;
 
+const COMMAND_ENVIRONMENT = {
+  ...process.env,
+  // Jest sets these two, which change how Babel and Expo build.
+  NODE_ENV: undefined,
+  JEST_WORKER_ID: undefined,
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
+
 export function createTemporaryDirectory() {
   return fs.mkdtempSync(path.join(os.tmpdir(), 'sleep-shifts-'));
 }
@@ -28,11 +38,9 @@ export function createProjectCopy(relativePaths) {
 
 /** Runs an executable of node_modules/.bin and returns its stdout. Throws on a non-zero exit code. */
 export function runCommand(name, args, workingDirectory) {
-  // Jest sets NODE_ENV=test, which changes how Babel and Expo build.
-  const { NODE_ENV, JEST_WORKER_ID, ...env } = process.env;
   return execFileSync(path.join(PROJECT_ROOT, 'node_modules/.bin', name), args, {
     cwd: workingDirectory,
-    env: { ...env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: COMMAND_ENVIRONMENT,
     encoding: 'utf8',
     stdio: 'pipe',
     timeout: COMMAND_TIMEOUT_MS,
