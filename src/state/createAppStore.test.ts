@@ -28,6 +28,13 @@ describe('launch', () => {
     });
   });
 
+  test('deletes temporary files that an interrupted erase left behind', async () => {
+    const { fileTransfer } = createTestStore();
+    await fileTransfer.shareCsvFile('sleep-log.csv', 'parent,name,start,end,duration');
+    createTestStore({ fileTransfer });
+    expect(fileTransfer.temporaryFiles).toEqual([]);
+  });
+
   test('deletes nothing after a wrong year, a start, a stop and a restart', () => {
     const { actions, clock, storage } = createTestStore({ sessions: SESSIONS });
     clock.setNowMs(NOW_MS + 365 * DAY_MS);
@@ -87,6 +94,14 @@ describe('eraseData', () => {
     await fileTransfer.shareCsvFile('sleep-log.csv', 'parent,name,start,end,duration');
     actions.eraseData();
     expect(fileTransfer.temporaryFiles).toEqual([]);
+  });
+
+  test('succeeds when the temporary files cannot be deleted', () => {
+    const { actions, fileTransfer } = createTestStore({ sessions: SESSIONS });
+    fileTransfer.deleteTemporaryFiles = () => {
+      throw new Error('Simulated failure of deleteTemporaryFiles');
+    };
+    expect(actions.eraseData()).toBe(true);
   });
 
   test('cancels a pending undo', () => {
