@@ -7,6 +7,8 @@ import { ErrorMessage } from './ErrorMessage';
 
 /** Shown by each screen that writes, after a failed write. */
 export function SaveFailureMessage(): ReactElement | null {
-  const hasFailed = useAppState((state) => state.notice?.kind === 'saveFailed');
-  return useIsFocused() && hasFailed ? <ErrorMessage message={SAVE_FAILED_MESSAGE} /> : null;
+  const notice = useAppState((state) => state.notice);
+  if (!useIsFocused() || notice?.kind !== 'saveFailed') return null;
+  // The key remounts the message, so that each failure is announced.
+  return <ErrorMessage key={notice.expiresAtMs} message={SAVE_FAILED_MESSAGE} />;
 }

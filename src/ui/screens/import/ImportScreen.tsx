@@ -5,6 +5,7 @@ import { useActions } from '../../AppContext';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getImportErrorMessage } from '../../messages/importMessages';
 import type { ScreenProps } from '../../routes';
 import { ImportConfirmation } from './ImportConfirmation';
@@ -12,6 +13,7 @@ import { ImportConfirmation } from './ImportConfirmation';
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
   const { pickImportFile } = useActions();
   const { log } = route.params;
+  useAnnouncement('rows' in log ? undefined : getImportErrorMessage(log.error));
 
   async function pickAnotherFile(): Promise<void> {
     const pickedLog = await pickImportFile();
