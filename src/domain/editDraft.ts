@@ -72,6 +72,23 @@ export function applyPickedEndTime({ startMs, endMs }: SessionDraft, time: TimeO
 }
 
 /**
+ * Returns `draft` with `time` as its start time. A start that is moved forward past midnight
+ * changes day, and an end in the future takes its first occurrence after the new start.
+ */
+export function moveDraftStart(draft: SessionDraft, time: TimeOfDay, nowMs: number): SessionDraft {
+  const { endMs } = draft;
+  const elapsedEndMs = Math.min(endMs ?? nowMs, nowMs);
+  const pickedMs = applyPickedStartTime(draft.startMs, time, nowMs);
+  const nextDayMs = setTimeOfDay(getDayStartMs(pickedMs, 1), time);
+  // After an earlier day is picked, the duration is invalid, and the start must stay on that day.
+  const crossesMidnight =
+    nextDayMs < elapsedEndMs && validateDuration(draft.startMs, elapsedEndMs) === null;
+  const movedDraft = { ...draft, startMs: crossesMidnight ? nextDayMs : pickedMs };
+  if (endMs === null || endMs <= nowMs) return movedDraft;
+  return { ...movedDraft, endMs: applyPickedEndTime(movedDraft, getTimeOfDay(endMs)) };
+}
+
+/**
  * Moves each time that differs from `initialDraft` to a neighbour's boundary in the same minute,
  * because the picker cannot select seconds.
  */

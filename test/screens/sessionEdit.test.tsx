@@ -141,6 +141,46 @@ describe('times', () => {
     expect(getButton('Fell asleep date, Sat 9 Jan')).toBeOnTheScreen();
   });
 
+  test('a running start that is moved from 23:50 to 00:10 crosses midnight', async () => {
+    await renderApp({ sessions: [buildSession({ start: '2027-01-09T23:50Z' })] });
+    await pressButton("Adjust Sam's sleep");
+    await pressButton('Exact time');
+
+    await pickTime('Fell asleep', '00:10');
+
+    expect(getButton('Fell asleep date, Sun 10 Jan')).toBeOnTheScreen();
+  });
+
+  test('a start that is picked as 23:00 and then as 00:30 stays in the same night', async () => {
+    await openAddMode();
+
+    await pickTime('Fell asleep', '23:00');
+    await pickTime('Fell asleep', '00:30');
+
+    expect(getButton('Fell asleep date, Sun 10 Jan')).toBeOnTheScreen();
+  });
+
+  test('a start time stays on the picked day', async () => {
+    await openAddMode();
+
+    await pickDate('Fell asleep', '2027-01-09');
+    await pickTime('Fell asleep', '00:30');
+
+    expect(getButton('Fell asleep date, Sat 9 Jan')).toBeOnTheScreen();
+  });
+
+  test('the wake time can be picked before the start', async () => {
+    const app = await openAddMode();
+
+    await pickTime('Woke up', '01:00');
+    await pickTime('Fell asleep', '22:00');
+    await pressButton('Save');
+
+    expect(app.readSessions()).toMatchObject([
+      { startAt: '2027-01-09T22:00:00.000Z', endAt: '2027-01-10T01:00:00.000Z' },
+    ]);
+  });
+
   test('the duration follows the picked times', async () => {
     await openAddMode();
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import {
   applyPickedDay,
   applyPickedEndTime,
-  applyPickedStartTime,
   createDefaultDraft,
   getTimeOfDay,
+  moveDraftStart,
   snapToNeighbours,
 } from '../../../domain/editDraft';
 import { toDraft, type Parent, type SessionDraft } from '../../../domain/session';
@@ -64,11 +64,11 @@ export function useSessionDraft({
   function applyPickedValue({ field, mode }: PickerTarget, pickedMs: number): void {
     const time = getTimeOfDay(pickedMs);
     if (field === 'start') {
-      const pickedStartMs =
+      setEditedTimes(
         mode === 'date'
-          ? applyPickedDay(startMs, pickedMs)
-          : applyPickedStartTime(startMs, time, nowMs);
-      setEditedTimes({ startMs: pickedStartMs, endMs });
+          ? { startMs: applyPickedDay(startMs, pickedMs), endMs }
+          : moveDraftStart({ parent, startMs, endMs }, time, nowMs),
+      );
     } else {
       const pickedEndMs =
         mode === 'date'
