@@ -86,7 +86,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     ...storeRows(...WEEK_ROWS, ['B', 0, '02:30', 90]),
     steps: tapEach('Alex, awake'),
   },
-  'now-12-hour-clock': TWELVE_HOUR,
+  'now-12-hour-clock': { ...TWELVE_HOUR, ...storeRows(RUNNING_ROW, ['B', -1, '20:00', 280]) },
   'now-long-names': LONG_NAMES,
 
   'adjust-asleep': { steps: tapEach('Adjust Sam') },
@@ -111,7 +111,12 @@ export const SCENARIOS: Record<string, Scenario> = {
     nowMs: findClockChangeMs(),
     steps: tapEach('Timeline'),
   },
-  'timeline-12-hour-clock': { ...TWELVE_HOUR, steps: tapEach('Timeline') },
+  'timeline-12-hour-clock': {
+    ...TWELVE_HOUR,
+    ...storeRows(...ENDED_ROWS, ['A', 0, '10:30', 100]),
+    nowMs: SAMPLE_NOW_MS + 9.5 * HOUR_MS,
+    steps: tapEach('Timeline'),
+  },
   'timeline-long-names': { ...LONG_NAMES, steps: tapEach('Timeline') },
 
   'edit-add': { steps: tapEach('Adjust Alex', 'Missed sleep') },

@@ -37,12 +37,13 @@ export function createDateTimeFormatter({
   languageTag,
   uses24HourClock,
 }: LocalePreferences): DateTimeFormatter {
+  const formatWeekday = createDateFormat(languageTag, { weekday: 'short' });
   return {
     formatTime: (instantMs) => lightFormat(instantMs, uses24HourClock ? 'HH:mm' : 'h:mm a'),
     formatHour: (instantMs) => lightFormat(instantMs, uses24HourClock ? 'HH:mm' : 'h a'),
     formatDate: createDateFormat(languageTag, { weekday: 'short', day: 'numeric', month: 'short' }),
-    formatShortDate: createDateFormat(languageTag, { weekday: 'short', day: 'numeric' }),
-    formatWeekday: createDateFormat(languageTag, { weekday: 'short' }),
+    formatShortDate: (instantMs) => `${formatWeekday(instantMs)} ${lightFormat(instantMs, 'd')}`,
+    formatWeekday,
     formatSpokenDate: createDateFormat(languageTag, {
       weekday: 'long',
       day: 'numeric',

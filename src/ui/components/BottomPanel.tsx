@@ -11,8 +11,11 @@ export function BottomPanel({
 }: PropsWithChildren<{ onDismiss(): void }>): ReactElement {
   const palette = useTheme();
   return (
-    <View style={[styles.fill, { backgroundColor: palette.scrim }]}>
-      <Pressable role="button" aria-label="Close" onPress={onDismiss} style={styles.fill} />
+    <View
+      onAccessibilityEscape={onDismiss}
+      style={[styles.fill, { backgroundColor: palette.scrim }]}
+    >
+      <Pressable role="button" aria-label="Close" onPress={onDismiss} style={styles.scrim} />
       <View style={[styles.panel, { backgroundColor: palette.surface }]}>{children}</View>
     </View>
   );
@@ -20,5 +23,6 @@ export function BottomPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
 });

@@ -6,6 +6,7 @@ import { BORDER_WIDTH, SPACING } from '../theme/metrics';
 import type { Palette } from '../theme/palettes';
 import type { TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -45,7 +46,7 @@ export function Button({
   onPress,
   spokenLabel = label,
   variant = 'secondary',
-  icon: Icon,
+  icon,
   isIconFilled = false,
   isStacked = false,
   textVariant = isStacked ? 'label' : 'button',
@@ -67,7 +68,7 @@ export function Button({
         style,
       ]}
     >
-      {Icon && <Icon size={22} color={content} fill={isIconFilled ? content : 'none'} />}
+      {icon && <Icon glyph={icon} color={content} isFilled={isIconFilled} />}
       <Text variant={textVariant} color={content} isCentered>
         {label}
       </Text>

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '../theme/metrics';
 import type { ParentColors } from '../theme/palettes';
+import type { TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +15,7 @@ interface ChoiceGroupProps<Value extends string> {
   label: string;
   choices: { value: Value; label: string; colors: ParentColors }[];
   selectedValue: Value;
+  textVariant: TextVariant;
   onSelect(value: Value): void;
 }
 
@@ -20,6 +23,7 @@ export function ChoiceGroup<Value extends string>({
   label,
   choices,
   selectedValue,
+  textVariant,
   onSelect,
 }: ChoiceGroupProps<Value>): ReactElement {
   const palette = useTheme();
@@ -42,9 +46,9 @@ export function ChoiceGroup<Value extends string>({
                   : { borderColor: palette.border },
               ]}
             >
-              {isSelected && <Check size={20} color={colors.accent} />}
+              {isSelected && <Icon glyph={Check} color={colors.accent} />}
               <Text
-                variant="bodyStrong"
+                variant={textVariant}
                 color={isSelected ? colors.accent : palette.textMuted}
                 isCentered
               >

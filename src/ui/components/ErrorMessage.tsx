@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ErrorMessageProps {
@@ -17,7 +18,7 @@ export function ErrorMessage({ message, detail }: ErrorMessageProps): ReactEleme
   useAnnouncement(detail ? `${message}. ${detail}` : message);
   return (
     <View accessible role="alert" style={[styles.box, { backgroundColor: palette.dangerTint }]}>
-      <CircleAlert size={22} color={palette.danger} />
+      <Icon glyph={CircleAlert} color={palette.danger} />
       <View style={styles.text}>
         <Text variant="bodyStrong" color={palette.danger}>
           {message}

@@ -18,7 +18,7 @@ import { useTheme } from '../theme/useTheme';
 interface ScreenProps {
   children: ReactNode;
   /** Docked below the scroll area, and above the keyboard. */
-  footer?: ReactNode;
+  footer?: ReactElement;
 }
 
 /** Scrolling content inside the safe area. */
@@ -39,7 +39,8 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
       const viewport = viewportRef.current;
       const minOffsetY = y + height + SPACING.gap - viewport.height;
       const offsetY = Math.min(y, Math.max(viewport.offsetY, minOffsetY));
-      if (offsetY !== viewport.offsetY) scrollViewRef.current?.scrollTo({ y: offsetY });
+      if (offsetY !== viewport.offsetY)
+        scrollViewRef.current?.scrollTo({ y: offsetY, animated: false });
     });
   }, []);
 
@@ -55,7 +56,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
     >
       <ScrollView
         ref={scrollViewRef}
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={[styles.fill, !footer && { paddingBottom: bottomPadding }]}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={(event) => {
@@ -70,7 +71,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
           <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+      {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.small,
   },
-  footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingTop: 4 },
+  footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingTop: SPACING.small },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { CrescentMark } from './CrescentMark';
@@ -17,6 +18,7 @@ interface StatusMessageProps {
 /** The centred content of an empty, finished or failed state. */
 export function StatusMessage({ title, paragraphs, icon: Icon }: StatusMessageProps): ReactElement {
   const palette = useTheme();
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.message}>
       {Icon ? (
@@ -24,7 +26,12 @@ export function StatusMessage({ title, paragraphs, icon: Icon }: StatusMessagePr
       ) : (
         <CrescentMark size={76} />
       )}
-      <Text role="heading" variant="heading" isCentered style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        isCentered
+        style={[styles.title, !isNarrow && styles.balanced]}
+      >
         {title}
       </Text>
       {paragraphs.map((paragraph) => (
@@ -45,5 +52,6 @@ const styles = StyleSheet.create({
     padding: SPACING.screen,
   },
   title: { marginTop: 4, maxWidth: '100%' },
+  balanced: { paddingHorizontal: 20 },
   paragraph: { maxWidth: '100%' },
 });

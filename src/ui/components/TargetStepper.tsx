@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { formatSpokenDuration, formatTarget } from '../../domain/formatDuration';
@@ -9,6 +9,7 @@ import { MAX_TARGET_MINUTES, MIN_TARGET_MINUTES, TARGET_STEP_MINUTES } from '../
 import { MIN_BUTTON_HEIGHT, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
+import { Icon } from './Icon';
 import { Section } from './Section';
 import { SpokenGroup } from './SpokenGroup';
 import { Text } from './Text';
@@ -21,20 +22,25 @@ interface TargetStepperProps {
 
 export function TargetStepper({ targetMinutes, onChange }: TargetStepperProps): ReactElement {
   const palette = useTheme();
+  const spokenTarget = formatSpokenDuration(targetMinutes);
+  const announcedTargetRef = useRef(spokenTarget);
 
-  function renderStepButton(label: string, Icon: LucideIcon, stepMinutes: number): ReactElement {
+  useEffect(() => {
+    if (spokenTarget === announcedTargetRef.current) return;
+    announcedTargetRef.current = spokenTarget;
+    AccessibilityInfo.announceForAccessibility(spokenTarget);
+  }, [spokenTarget]);
+
+  function renderStepButton(label: string, glyph: LucideIcon, stepMinutes: number): ReactElement {
     const nextMinutes = targetMinutes + stepMinutes;
     return (
       <Touchable
         aria-label={label}
         disabled={nextMinutes < MIN_TARGET_MINUTES || nextMinutes > MAX_TARGET_MINUTES}
-        onPress={() => {
-          AccessibilityInfo.announceForAccessibility(formatSpokenDuration(nextMinutes));
-          onChange(nextMinutes);
-        }}
+        onPress={() => onChange(nextMinutes)}
         style={[styles.button, { backgroundColor: palette.surfaceRaised }]}
       >
-        <Icon size={24} color={palette.text} />
+        <Icon glyph={glyph} color={palette.text} />
       </Touchable>
     );
   }
@@ -43,7 +49,7 @@ export function TargetStepper({ targetMinutes, onChange }: TargetStepperProps): 
     <Section label="Daily sleep target, each">
       <Card style={styles.stepper}>
         {renderStepButton('Decrease target', Minus, -TARGET_STEP_MINUTES)}
-        <SpokenGroup label={`Target ${formatSpokenDuration(targetMinutes)}`} style={styles.value}>
+        <SpokenGroup label={`Target ${spokenTarget}`} style={styles.value}>
           <Text variant="title" isCentered>
             {formatTarget(targetMinutes)}
           </Text>

@@ -5,6 +5,8 @@ import { useAppState } from '../AppContext';
 import { SPACING } from '../theme/metrics';
 import { MAX_FONT_SCALE } from '../theme/typography';
 
+// Widths are in points at the default text size.
+const MIN_REGULAR_WIDTH = 345;
 const MIN_TWO_COLUMN_WIDTH = 300;
 const MIN_REGULAR_HEIGHT = 740;
 
@@ -16,6 +18,8 @@ interface Layout {
   bottomPadding: number;
   /** The multiplier that body text has. */
   fontScale: number;
+  /** True when columns need a smaller text size. */
+  isNarrow: boolean;
   /** True when the text is too large for controls to stand side by side. */
   isSingleColumn: boolean;
   isShortScreen: boolean;
@@ -31,6 +35,7 @@ export function useLayout(): Layout {
     safeHeight,
     bottomPadding: Math.max(insets.bottom + 2, SPACING.gap),
     fontScale,
+    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
     isSingleColumn: width / fontScale < MIN_TWO_COLUMN_WIDTH,
     isShortScreen: safeHeight < MIN_REGULAR_HEIGHT,
   };

@@ -42,10 +42,10 @@ export function getSessionErrorDetail(
       return `${date}, ${formatSessionTimes(error.other, formatter)}`;
     }
     case 'tooLong':
-      return draft.endMs === null ? 'Set the time this sleep ended.' : undefined;
+      return draft.endMs === null ? 'Set the time this sleep ended.' : 'Check both days and times.';
     case 'startInFuture':
     case 'endInFuture':
-      return "Pick an earlier time, or check the phone's clock.";
+      return 'Pick an earlier time, or check the clock.';
     case 'endNotAfterStart':
       return undefined;
   }

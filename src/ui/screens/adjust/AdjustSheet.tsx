@@ -18,6 +18,7 @@ import { SheetContent } from '../../components/SheetContent';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useParentNames } from '../../hooks/useParentNames';
 import { formatDateIfDistant } from '../../messages/sessionMessages';
 import type { ScreenProps } from '../../routes';
@@ -39,6 +40,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
   const { haptics, sheetPresentation } = dependencies;
   const palette = useTheme();
   const formatter = useFormatter();
+  const { isNarrow } = useLayout();
   const name = useParentNames()[parent];
   const nowMs = useAppState((state) => state.nowMs);
   // Read once, so that the content does not change while the sheet closes after a save.
@@ -70,6 +72,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
             validateSession(adjustSession(session, adjustment, nowMs), otherSessions, nowMs) !==
             null
           }
+          textVariant={isNarrow ? 'bodyStrong' : 'button'}
           onPress={() => applyAdjustment(adjustment)}
           style={[styles.choice, { backgroundColor }]}
         />
@@ -98,14 +101,14 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
             label="Exact time"
             icon={Pencil}
             variant="outline"
-            textVariant="bodyStrong"
+            textVariant={isNarrow ? 'label' : 'bodyStrong'}
             onPress={() => navigation.replace('SessionEdit', { sessionId: session.id })}
           />
           <Button
             label="Missed sleep"
             icon={Plus}
             variant="outline"
-            textVariant="bodyStrong"
+            textVariant={isNarrow ? 'label' : 'bodyStrong'}
             onPress={() => navigation.replace('SessionEdit', { parent })}
           />
         </Row>

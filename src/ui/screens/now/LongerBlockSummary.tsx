@@ -9,6 +9,9 @@ import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
 import { useParentNames } from '../../hooks/useParentNames';
 
+// Longer debts start on a line of their own, so that a line break does not split a figure.
+const MAX_ONE_LINE_BASIS_LENGTH = 36;
+
 export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): ReactElement {
   const names = useParentNames();
   const { longerBlock, parents } = figures;
@@ -17,6 +20,9 @@ export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): 
   function listDebts(formatValue: (debtMinutes: number) => string): string[] {
     return PARENTS.map((parent) => `${names[parent]} ${formatValue(parents[parent].debt48Min)}`);
   }
+
+  const basis = listDebts(formatDebt).join(' · ');
+  const basisSeparator = basis.length > MAX_ONE_LINE_BASIS_LENGTH ? '\n' : ' · ';
 
   return (
     <SpokenGroup
@@ -28,7 +34,7 @@ export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): 
         {longerBlock === 'even' ? suggestion : <ParentName parent={longerBlock} variant="button" />}
       </Text>
       <Text variant="caption" isMuted isCentered>
-        {['48 h debt', ...listDebts(formatDebt)].join(' · ')}
+        {`48 h debt${basisSeparator}${basis}`}
       </Text>
     </SpokenGroup>
   );

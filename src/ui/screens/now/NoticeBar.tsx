@@ -9,6 +9,7 @@ import type { SleepSession } from '../../../domain/session';
 import type { Notice } from '../../../state/appState';
 import { useActions } from '../../AppContext';
 import { FadeIn } from '../../components/FadeIn';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -27,16 +28,16 @@ interface NoticeBarProps {
 export function NoticeBar({ notice, onEditSession }: NoticeBarProps): ReactElement {
   const palette = useTheme();
   const { undoChange } = useActions();
-  const { isSingleColumn } = useLayout();
+  const { isNarrow, isSingleColumn } = useLayout();
   const message = getNoticeMessage(notice, useParentNames(), useFormatter());
   useAnnouncement(message);
   const isError = notice.kind !== 'changed';
 
-  function renderAction(label: string, Icon: LucideIcon, onPress: () => void): ReactElement {
+  function renderAction(label: string, glyph: LucideIcon, onPress: () => void): ReactElement {
     const color = isError ? palette.danger : palette.accent;
     return (
       <Touchable aria-label={label} onPress={onPress} style={styles.action}>
-        {!isSingleColumn && <Icon size={20} color={color} />}
+        {!isSingleColumn && <Icon glyph={glyph} color={color} />}
         <Text variant="bodyStrong" color={color}>
           {label}
         </Text>
@@ -51,12 +52,10 @@ export function NoticeBar({ notice, onEditSession }: NoticeBarProps): ReactEleme
         { backgroundColor: isError ? palette.dangerTint : palette.surfaceRaised },
       ]}
     >
-      {notice.kind === 'saveFailed' && (
-        <CircleAlert size={22} color={palette.danger} style={styles.icon} />
-      )}
+      {notice.kind === 'saveFailed' && <Icon glyph={CircleAlert} color={palette.danger} />}
       <Text
         role={isError ? 'alert' : 'status'}
-        variant={isSingleColumn ? 'minimum' : 'body'}
+        variant={isNarrow ? 'minimum' : 'body'}
         color={isError ? palette.danger : palette.text}
         numberOfLines={3}
         adjustsFontSizeToFit
@@ -76,17 +75,16 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 10,
     borderRadius: RADII.control,
     paddingStart: SPACING.card,
   },
-  icon: { marginEnd: 10 },
   message: { flex: 1 },
   action: {
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingStart: SPACING.gap,
     paddingEnd: SPACING.card,
   },
 });

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { BORDER_WIDTH, SPACING } from '../../theme/metrics';
@@ -18,11 +19,11 @@ export function StillAsleepBanner({ onPress }: { onPress(): void }): ReactElemen
       onPress={onPress}
       style={[styles.banner, { borderColor: danger, backgroundColor: dangerTint }]}
     >
-      <CircleAlert size={22} color={danger} />
+      <Icon glyph={CircleAlert} color={danger} />
       <Text variant="bodyStrong" color={danger} style={styles.label}>
         {LABEL}
       </Text>
-      <ChevronRight size={20} color={danger} />
+      <Icon glyph={ChevronRight} color={danger} />
     </Touchable>
   );
 }

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDebt, formatSpokenDebt } from '../../../domain/formatDuration';
 import type { Parent } from '../../../domain/session';
+import { Icon } from '../../components/Icon';
 import { ParentName } from '../../components/ParentName';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
+import { useHasLongName } from '../../hooks/useHasLongName';
 import { useParentNames } from '../../hooks/useParentNames';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -21,18 +23,15 @@ interface TileHeaderProps {
 export function TileHeader({ parent, isAsleep, debtMinutes }: TileHeaderProps): ReactElement {
   const { accent } = useTheme().parents[parent];
   const name = useParentNames()[parent];
+  const hasLongName = useHasLongName();
   return (
     <SpokenGroup
       label={`${name}, ${formatSpokenDebt(debtMinutes)} in the last 24 hours`}
       style={styles.header}
     >
       <View style={styles.name}>
-        {isAsleep ? (
-          <Moon size={22} color={accent} fill={accent} />
-        ) : (
-          <Sun size={22} color={accent} />
-        )}
-        <ParentName parent={parent} variant="heading" />
+        <Icon glyph={isAsleep ? Moon : Sun} color={accent} isFilled={isAsleep} />
+        <ParentName parent={parent} variant={hasLongName ? 'button' : 'heading'} />
       </View>
       <Text variant="caption" isMuted>
         {formatDebt(debtMinutes)}

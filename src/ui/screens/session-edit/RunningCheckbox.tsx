@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../theme/metrics';
@@ -25,11 +26,10 @@ export function RunningCheckbox({ isChecked, onToggle }: RunningCheckboxProps): 
       onPress={onToggle}
       style={styles.checkbox}
     >
-      {isChecked ? (
-        <SquareCheck size={28} color={palette.accent} />
-      ) : (
-        <Square size={28} color={palette.textMuted} />
-      )}
+      <Icon
+        glyph={isChecked ? SquareCheck : Square}
+        color={isChecked ? palette.accent : palette.textMuted}
+      />
       <Text variant="button">{LABEL}</Text>
     </Touchable>
   );

@@ -11,6 +11,7 @@ import { Figure } from '../../components/Figure';
 import { Screen } from '../../components/Screen';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
+import { useHasLongName } from '../../hooks/useHasLongName';
 import { useParentNames } from '../../hooks/useParentNames';
 import type { ScreenProps } from '../../routes';
 import { useTheme } from '../../theme/useTheme';
@@ -28,6 +29,7 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
   const { saveSession, deleteSession } = useActions();
   const palette = useTheme();
   const names = useParentNames();
+  const hasLongName = useHasLongName();
   const nowMs = useAppState((state) => state.nowMs);
   const form = useSessionDraft(route.params);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
@@ -65,6 +67,7 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
           label: names[value],
           colors: palette.parents[value],
         }))}
+        textVariant={hasLongName ? 'bodyStrong' : 'button'}
         selectedValue={draft.parent}
         onSelect={form.selectParent}
       />
@@ -89,8 +92,8 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
           mode={pickerTarget.mode}
           title={FIELD_LABELS[pickerTarget.field]}
           valueMs={pickerValueMs}
-          minimumMs={Math.min(nowMs - TIMELINE_MS, draft.startMs, pickerValueMs)}
-          maximumMs={Math.max(nowMs, pickerValueMs)}
+          minimumMs={Math.min(nowMs - TIMELINE_MS, draft.startMs)}
+          maximumMs={nowMs}
           onConfirm={(pickedMs) => {
             form.applyPickedValue(pickerTarget, pickedMs);
             setPickerTarget(null);

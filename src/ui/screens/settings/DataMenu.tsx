@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../theme/metrics';
@@ -28,7 +29,7 @@ export function DataMenu({ isDisabled, onSelect }: DataMenuProps): ReactElement 
   const palette = useTheme();
   return (
     <Card style={styles.menu}>
-      {ITEMS.map(({ action, label, icon: Icon }, index) => {
+      {ITEMS.map(({ action, label, icon }, index) => {
         const color = action === 'erase' ? palette.danger : palette.text;
         return (
           <Touchable
@@ -38,11 +39,11 @@ export function DataMenu({ isDisabled, onSelect }: DataMenuProps): ReactElement 
             onPress={() => onSelect(action)}
             style={[styles.item, index > 0 && { borderTopWidth: 1, borderColor: palette.border }]}
           >
-            <Icon size={22} color={color} />
+            <Icon glyph={icon} color={color} />
             <Text variant="bodyStrong" color={color} style={styles.label}>
               {label}
             </Text>
-            <ChevronRight size={20} color={palette.textMuted} />
+            <Icon glyph={ChevronRight} color={palette.textMuted} />
           </Touchable>
         );
       })}

@@ -8,6 +8,7 @@ import { THEME_NAMES, type ThemeName } from '../../../domain/settings';
 import { useActions, useAppState } from '../../AppContext';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ErrorMessage } from '../../components/ErrorMessage';
+import { Icon } from '../../components/Icon';
 import { NameField } from '../../components/NameField';
 import { Row } from '../../components/Row';
 import { SaveFailureMessage } from '../../components/SaveFailureMessage';
@@ -84,6 +85,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             label: THEME_LABELS[value],
             colors: palette.parents.A,
           }))}
+          textVariant="bodyStrong"
           selectedValue={settings.theme}
           onSelect={(theme) => saveSettings({ theme })}
         />
@@ -92,7 +94,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <DataMenu isDisabled={isBusy} onSelect={runDataAction} />
       </Section>
       <View style={styles.privacyNote}>
-        <Lock size={20} color={palette.textMuted} />
+        <Icon glyph={Lock} color={palette.textMuted} />
         <Text variant="caption" isMuted>
           {`Your data stays on this phone unless you export it. No account, no ads, no tracking. Sleep older than ${RETENTION_DAYS} days is deleted.`}
         </Text>

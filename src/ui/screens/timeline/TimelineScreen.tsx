@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { ParentLegend } from '../../components/ParentLegend';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
+import { useHasLongName } from '../../hooks/useHasLongName';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../routes';
 import { SPACING } from '../../theme/metrics';
@@ -23,7 +24,8 @@ const INITIAL_CELL_COUNT = 6;
 
 export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactElement {
   const palette = useTheme();
-  const { bottomPadding, isSingleColumn } = useLayout();
+  const { bottomPadding, isNarrow, isSingleColumn } = useLayout();
+  const hasLongName = useHasLongName();
   const sessions = useAppState((state) => state.sessions);
   const nowMs = useAppState((state) => state.nowMs);
   const sections = useMemo(
@@ -60,8 +62,8 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactEl
             renderLane={(parent) => (
               <ParentLegend
                 parent={parent}
-                variant={isSingleColumn ? 'label' : 'button'}
-                numberOfLines={2}
+                variant={isSingleColumn || hasLongName ? 'label' : 'button'}
+                numberOfLines={isNarrow ? 1 : 2}
               />
             )}
           />

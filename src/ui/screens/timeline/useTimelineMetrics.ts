@@ -17,7 +17,7 @@ export const LANE_GAP = 10;
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useLayout();
   const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
-  const axisWidth = SPACING.screen + (uses24HourClock ? 54 : 66) * fontScale;
+  const axisWidth = SPACING.screen + (uses24HourClock ? 54 : 72) * fontScale;
   const laneWidth = (width - axisWidth - LANE_GAP - SPACING.screen) / 2;
   return {
     hourHeight: 44 * Math.max(1, fontScale),

@@ -20,14 +20,12 @@ import { TotalsCard } from './TotalsCard';
 const DAY_COUNT = 7;
 const PLOT_HEIGHT = 124;
 const PLOT_PADDING = 8;
-// Below this width, in points at the default text size, weekday names do not fit their columns.
-const MIN_WEEKDAY_LABEL_WIDTH = 340;
 
 export function DailyChart(): ReactElement {
   const palette = useTheme();
   const formatter = useFormatter();
   const names = useParentNames();
-  const { width, fontScale } = useLayout();
+  const { isNarrow } = useLayout();
   const sessions = useAppState((state) => state.sessions);
   const nowMs = useAppState((state) => state.nowMs);
   const targetMinutes = useAppState((state) => state.settings.targetMinutes);
@@ -41,7 +39,7 @@ export function DailyChart(): ReactElement {
 
   function getAxisLabel(dailyTotal: DailyTotal): string {
     const { startMs } = dailyTotal.day;
-    if (width / fontScale < MIN_WEEKDAY_LABEL_WIDTH) return String(new Date(startMs).getDate());
+    if (isNarrow) return String(new Date(startMs).getDate());
     return dailyTotal === today ? 'Today' : formatter.formatWeekday(startMs);
   }
 

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFigures } from '../../hooks/useFigures';
+import { useHasLongName } from '../../hooks/useHasLongName';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 import { DailyChart } from './DailyChart';
@@ -20,6 +21,7 @@ export function TotalsScreen(): ReactElement {
   const { parents } = useFigures();
   const targetMinutes = useAppState((state) => state.settings.targetMinutes);
   const { isSingleColumn } = useLayout();
+  const hasLongName = useHasLongName();
 
   return (
     <Screen>
@@ -27,7 +29,11 @@ export function TotalsScreen(): ReactElement {
         <View style={styles.legend}>
           <Row gap={SPACING.card}>
             {PARENTS.map((parent) => (
-              <ParentLegend key={parent} parent={parent} variant="heading" />
+              <ParentLegend
+                key={parent}
+                parent={parent}
+                variant={hasLongName ? 'label' : 'heading'}
+              />
             ))}
           </Row>
         </View>

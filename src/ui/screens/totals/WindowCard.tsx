@@ -10,6 +10,7 @@ import {
 } from '../../../domain/formatDuration';
 import type { Parent } from '../../../domain/session';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ParentColumns } from './ParentColumns';
@@ -23,6 +24,7 @@ interface WindowCardProps {
 
 export function WindowCard({ title, targetMinutes, getFigures }: WindowCardProps): ReactElement {
   const palette = useTheme();
+  const { isNarrow, isSingleColumn } = useLayout();
 
   function getSpokenValue(parent: Parent): string {
     const { totalMin, debtMin } = getFigures(parent);
@@ -35,7 +37,9 @@ export function WindowCard({ title, targetMinutes, getFigures }: WindowCardProps
     const filledPercent = Math.min(100, (100 * totalMin) / targetMinutes);
     return (
       <>
-        <Text variant="metricValue">{formatHoursMinutes(totalMin)}</Text>
+        <Text variant={isNarrow && !isSingleColumn ? 'title' : 'metricValue'}>
+          {formatHoursMinutes(totalMin)}
+        </Text>
         <View style={[styles.track, { backgroundColor: palette.surfaceRaised }]}>
           <View style={[styles.fill, { width: `${filledPercent}%`, backgroundColor: accent }]} />
         </View>
