@@ -76,6 +76,15 @@ describe('pickImportFile', () => {
     expect(readText).not.toHaveBeenCalled();
   });
 
+  test('refuses a file over 5 MB whose size is reported as 0', async () => {
+    const { actions, fileTransfer } = createTestStore();
+    fileTransfer.pickFile = async () => ({
+      sizeBytes: 0,
+      readText: async () => 'x'.repeat(5_000_001),
+    });
+    expect(await actions.pickImportFile()).toEqual({ error: { kind: 'tooLarge' } });
+  });
+
   test.each([
     ['pickFile', async () => throwError()],
     ['readText', async () => ({ sizeBytes: 1, readText: async () => throwError() })],

@@ -54,7 +54,8 @@ export function createTransferActions(
       } catch {
         return { error: { kind: 'readFailed' } };
       }
-      return parseSleepLog(text);
+      // An Android document provider can report a size of 0 for any file.
+      return text.length > MAX_FILE_BYTES ? { error: { kind: 'tooLarge' } } : parseSleepLog(text);
     },
 
     importRows(rows) {
