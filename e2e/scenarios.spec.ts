@@ -48,6 +48,18 @@ for (const variant of listVariants()) {
   });
 }
 
+test('a validation error scrolls into view on a narrow screen', async ({ page }) => {
+  await openScenario(page, { scenario: 'edit-overlap', device: 'narrow' });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the focused field stays in view when the keyboard shortens the screen', async ({ page }) => {
+  await openScenario(page, { scenario: 'setup-empty', device: 'short' });
+  await page.getByLabel('Parent B').focus();
+  await page.setViewportSize({ width: 375, height: 330 });
+  await expect(page.getByLabel('Parent B')).toBeInViewport({ ratio: 0.99 });
+});
+
 const NOW_SCENARIOS = Object.keys(SCENARIOS).filter(
   (scenario) => scenario.startsWith('now-') && scenario !== 'now-long-names',
 );

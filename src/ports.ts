@@ -89,6 +89,8 @@ export interface DateTimePickerProps {
 export interface SheetPresentation {
   screenOptions: NativeStackNavigationOptions;
   Container: ComponentType<PropsWithChildren>;
+  /** True when the sheet itself keeps its content clear of the home indicator. */
+  addsBottomInset: boolean;
 }
 
 export interface AppDependencies {

@@ -23,6 +23,7 @@ export const browserSheetPresentation: SheetPresentation = {
     contentStyle: { backgroundColor: 'transparent' },
   },
   Container: SheetContainer,
+  addsBottomInset: false,
 };
 
 const styles = StyleSheet.create({

@@ -10,13 +10,11 @@ export const display: Display = {
   getFontScale: () => PixelRatio.getFontScale(),
 
   applyTheme(themeName) {
-    const { colorScheme, background } = PALETTES[themeName];
-    // A bar's style names the colour of its icons, not of its background.
-    const barStyle = colorScheme === 'dark' ? 'light' : 'dark';
+    const { colorScheme, systemBarStyle, background } = PALETTES[themeName];
 
     Appearance.setColorScheme(colorScheme);
-    StatusBar.setStyle(barStyle);
-    if (Platform.OS === 'android') NavigationBar.setStyle(barStyle);
+    StatusBar.setStyle(systemBarStyle);
+    if (Platform.OS === 'android') NavigationBar.setStyle(systemBarStyle);
     setBackgroundColorAsync(background).catch(() => {
       // The root view keeps its previous colour, which shows only during transitions.
     });

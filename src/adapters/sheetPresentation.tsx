@@ -27,6 +27,7 @@ export const sheetPresentation: SheetPresentation = {
     sheetGrabberVisible: true,
   },
   Container: SheetContainer,
+  addsBottomInset: Platform.OS === 'ios',
 };
 
 const styles = StyleSheet.create({

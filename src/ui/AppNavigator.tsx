@@ -60,7 +60,10 @@ export function AppNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {/* On iOS the top screen decides the status bar's style, not Display.applyTheme. */}
+      <Stack.Navigator
+        screenOptions={{ ...SCREEN_OPTIONS, statusBarStyle: palette.systemBarStyle }}
+      >
         {needsRecovery && (
           <>
             <Stack.Screen name="Recovery" component={RecoveryScreen} options={NO_HEADER} />

@@ -19,7 +19,9 @@ export function getHeading(name) {
 }
 
 export function listAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.map(([message]) => message);
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([message]) => message,
+  );
 }
 
 /** Returns the titles in the navigation stack, bottom first. Native headers have no role in Jest. */

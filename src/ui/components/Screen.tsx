@@ -1,19 +1,12 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewInstance,
-  type ViewInstance,
-} from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
-import { ScrollIntoViewContext } from '../hooks/useScrollIntoView';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
   children: ReactNode;
@@ -21,28 +14,12 @@ interface ScreenProps {
   footer?: ReactElement;
 }
 
-/** Scrolling content inside the safe area. */
+/** Scrolling content inside the safe area and clear of the keyboard. */
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const palette = useTheme();
   const insets = useSafeAreaInsets();
   const { bottomPadding } = useLayout();
   const headerHeight = use(HeaderHeightContext) ?? 0;
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const contentRef = useRef<ViewInstance>(null);
-  const visibleViewRef = useRef<ViewInstance>(null);
-  const viewportRef = useRef({ offsetY: 0, height: 0 });
-
-  const scrollIntoView = useCallback((view: ViewInstance | null) => {
-    visibleViewRef.current = view;
-    if (!view || !contentRef.current) return;
-    view.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      const viewport = viewportRef.current;
-      const minOffsetY = y + height + SPACING.gap - viewport.height;
-      const offsetY = Math.min(y, Math.max(viewport.offsetY, minOffsetY));
-      if (offsetY !== viewport.offsetY)
-        scrollViewRef.current?.scrollTo({ y: offsetY, animated: false });
-    });
-  }, []);
 
   return (
     // Android draws edge to edge, so the keyboard does not resize the window there either.
@@ -54,23 +31,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
         { backgroundColor: palette.background, paddingTop: headerHeight > 0 ? 0 : insets.top },
       ]}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={[styles.fill, !footer && { paddingBottom: bottomPadding }]}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
-        onScroll={(event) => {
-          viewportRef.current.offsetY = event.nativeEvent.contentOffset.y;
-        }}
-        onLayout={(event) => {
-          viewportRef.current.height = event.nativeEvent.layout.height;
-          scrollIntoView(visibleViewRef.current);
-        }}
-      >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-        </View>
-      </ScrollView>
+      <ScrollArea bottomPadding={footer ? SPACING.small : bottomPadding}>{children}</ScrollArea>
       {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
@@ -78,12 +39,5 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  fill: { flexGrow: 1 },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.small,
-  },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingTop: SPACING.small },
 });

@@ -5,14 +5,20 @@ import { useLayout } from '../hooks/useLayout';
 import { MIN_BUTTON_HEIGHT, SPACING } from '../theme/metrics';
 
 /** As tall as its children, and scrolls when they exceed the screen. */
-export function SheetContent({ children }: PropsWithChildren): ReactElement {
+export function SheetContent({
+  children,
+  needsBottomInset = true,
+}: PropsWithChildren<{ needsBottomInset?: boolean }>): ReactElement {
   const { safeHeight, bottomPadding } = useLayout();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       nestedScrollEnabled
       style={{ maxHeight: safeHeight - MIN_BUTTON_HEIGHT }}
-      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: needsBottomInset ? bottomPadding : SPACING.small },
+      ]}
     >
       {children}
     </ScrollView>

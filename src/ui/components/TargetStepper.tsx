@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatSpokenDuration, formatTarget } from '../../domain/formatDuration';
 import { MAX_TARGET_MINUTES, MIN_TARGET_MINUTES, TARGET_STEP_MINUTES } from '../../domain/settings';
+import { announceMessage } from '../announceMessage';
 import { MIN_BUTTON_HEIGHT, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -28,7 +29,7 @@ export function TargetStepper({ targetMinutes, onChange }: TargetStepperProps): 
   useEffect(() => {
     if (spokenTarget === announcedTargetRef.current) return;
     announcedTargetRef.current = spokenTarget;
-    AccessibilityInfo.announceForAccessibility(spokenTarget);
+    announceMessage(spokenTarget);
   }, [spokenTarget]);
 
   function renderStepButton(label: string, glyph: LucideIcon, stepMinutes: number): ReactElement {

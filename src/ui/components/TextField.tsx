@@ -1,18 +1,17 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
   View,
   type TextInputInstance,
   type TextInputProps,
-  type ViewInstance,
 } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useScrollIntoView } from '../hooks/useScrollIntoView';
 import { BORDER_WIDTH, MIN_BUTTON_HEIGHT, RADII, SPACING } from '../theme/metrics';
 import { FONT_FAMILY, MAX_FONT_SCALE, TYPOGRAPHY } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { KeepInView } from './KeepInView';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus' | 'style'> {
@@ -31,18 +30,12 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const palette = useTheme();
-  const scrollIntoView = useScrollIntoView();
-  const containerRef = useRef<ViewInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage && `${props['aria-label']}: ${errorMessage}`);
 
-  useEffect(() => {
-    if (isFocused) scrollIntoView(containerRef.current);
-  }, [isFocused, errorMessage, scrollIntoView]);
-
   const validBorderColor = isFocused ? palette.accent : palette.border;
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <KeepInView isActive={isFocused} style={styles.container}>
       <View style={styles.field}>
         <TextInput
           autoComplete="off"
@@ -76,7 +69,7 @@ export function TextField({
           {errorMessage}
         </Text>
       )}
-    </View>
+    </KeepInView>
   );
 }
 

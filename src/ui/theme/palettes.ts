@@ -9,6 +9,8 @@ export interface ParentColors {
 
 export interface Palette {
   colorScheme: 'dark' | 'light';
+  /** The colour of the icons in the status and navigation bars. */
+  systemBarStyle: 'dark' | 'light';
   background: string;
   surface: string;
   surfaceRaised: string;
@@ -27,6 +29,7 @@ export interface Palette {
 export const PALETTES: Record<ThemeName, Palette> = {
   warmDark: {
     colorScheme: 'dark',
+    systemBarStyle: 'light',
     background: '#16100C',
     surface: '#231A14',
     surfaceRaised: '#33261D',
@@ -45,6 +48,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
   },
   warmLight: {
     colorScheme: 'light',
+    systemBarStyle: 'dark',
     background: '#F6ECDD',
     surface: '#FDF7EC',
     surfaceRaised: '#EDDFCA',

@@ -82,7 +82,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
 
   return (
     <sheetPresentation.Container>
-      <SheetContent>
+      <SheetContent needsBottomInset={!sheetPresentation.addsBottomInset}>
         <SpokenGroup label={`${name} ${event} ${time}`} style={styles.summary}>
           <Text variant="lead" isMuted>
             <ParentName parent={parent} variant="button" /> {event}

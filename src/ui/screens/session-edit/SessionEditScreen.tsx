@@ -7,16 +7,19 @@ import { PARENTS } from '../../../domain/session';
 import { floorToMinutes } from '../../../domain/timeRange';
 import { useActions, useAppState, useDependencies } from '../../AppContext';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ErrorMessage } from '../../components/ErrorMessage';
 import { Figure } from '../../components/Figure';
+import { KeepInView } from '../../components/KeepInView';
 import { Screen } from '../../components/Screen';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useHasLongName } from '../../hooks/useHasLongName';
 import { useParentNames } from '../../hooks/useParentNames';
+import { getSessionErrorDetail, SESSION_ERROR_MESSAGES } from '../../messages/sessionMessages';
 import type { ScreenProps } from '../../routes';
 import { useTheme } from '../../theme/useTheme';
 import { DateTimeField } from './DateTimeField';
-import { DraftError } from './DraftError';
 import { EditActions } from './EditActions';
 import { RunningCheckbox } from './RunningCheckbox';
 import { useSessionDraft, type PickerTarget } from './useSessionDraft';
@@ -28,6 +31,7 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
   const { DateTimePicker } = useDependencies();
   const { saveSession, deleteSession } = useActions();
   const palette = useTheme();
+  const formatter = useFormatter();
   const names = useParentNames();
   const hasLongName = useHasLongName();
   const nowMs = useAppState((state) => state.nowMs);
@@ -85,7 +89,15 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
         valueMs={draft.endMs}
         onPick={(mode) => setPickerTarget({ field: 'end', mode })}
       />
-      {error && <DraftError key={rejectedSaveCount} error={error} draft={draft} />}
+      {error && (
+        // Each rejected Save remounts the error, which announces it and scrolls to it again.
+        <KeepInView key={rejectedSaveCount}>
+          <ErrorMessage
+            message={SESSION_ERROR_MESSAGES[error.kind]}
+            detail={getSessionErrorDetail(error, draft, formatter)}
+          />
+        </KeepInView>
+      )}
       <RunningCheckbox isChecked={draft.endMs === null} onToggle={form.toggleRunning} />
       {pickerTarget && (
         <DateTimePicker
