@@ -4,6 +4,7 @@ import {
   applyPickedEndTime,
   applyPickedStartTime,
   createDefaultDraft,
+  moveDraftStart,
   snapToNeighbours,
 } from './editDraft';
 
@@ -68,6 +69,27 @@ describe('applyPickedEndTime', () => {
   ])('moves an unchanged time after a start that moved to %s day', (_, start, expectedEnd) => {
     expect(applyPickedEndTime(buildDraft(start, '10T00:20'), { hours: 0, minutes: 20 })).toBe(
       parseInstant(expectedEnd),
+    );
+  });
+});
+
+describe('moveDraftStart at 03:12', () => {
+  test.each([
+    ['moves back to 23:00 of the previous day', '10T02:12', '10T03:12', 23, 0, '09T23:00'],
+    ['moves forward past midnight', '09T23:30', '10T03:12', 0, 5, '10T00:05'],
+    ['moves a running draft forward past midnight', '09T23:30', null, 0, 5, '10T00:05'],
+    ['stays on a picked earlier day', '07T02:12', '10T03:12', 1, 0, '07T01:00'],
+    ['keeps an unchanged time', '09T23:30:41.007', '10T00:20:05', 23, 30, '09T23:30:41.007'],
+  ])('%s and keeps the end', (_, start, end, hours, minutes, expectedStart) => {
+    expect(moveDraftStart(buildDraft(start, end), { hours, minutes }, NOW_MS)).toEqual(
+      buildDraft(expectedStart, end),
+    );
+  });
+
+  test('moves an end in the future to its first occurrence after the new start', () => {
+    const draft = buildDraft('10T02:12', '10T23:30');
+    expect(moveDraftStart(draft, { hours: 22, minutes: 0 }, NOW_MS)).toEqual(
+      buildDraft('09T22:00', '09T23:30'),
     );
   });
 });
