@@ -22,8 +22,6 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
-      // fast-check ships ES modules only.
-      transformIgnorePatterns: ['/node_modules/(?!(fast-check|pure-rand)/)'],
       testMatch: [
         '<rootDir>/src/**/*.test.ts',
         '<rootDir>/test/{reliability,storage,widget}/**/*.test.ts',

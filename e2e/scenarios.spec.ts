@@ -12,8 +12,8 @@ import {
 } from './support/auditLayout';
 import { listVariants, openScenario } from './support/openScenario';
 
-// These include the 4.5:1 contrast rule. The rules left out are for web page structure.
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+// A native screen has no page landmarks or heading levels. The 4.5:1 contrast rule stays on.
+const WEB_PAGE_RULES = ['landmark-one-main', 'region', 'page-has-heading-one'];
 
 function collectConsoleErrors(page) {
   const errors = [];
@@ -23,7 +23,7 @@ function collectConsoleErrors(page) {
 }
 
 async function findAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+  const { violations } = await new AxeBuilder({ page }).disableRules(WEB_PAGE_RULES).analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 

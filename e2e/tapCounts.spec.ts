@@ -35,14 +35,14 @@ test('undoing a wrong tap takes 1 tap', async ({ page }) => {
 
 test('moving a start takes 2 taps', async ({ page }) => {
   await pressButton(page, "Adjust Sam's sleep");
-  await pressButton(page, '15 minutes earlier');
+  await pressButton(page, '−15 min');
 
   await expect(getButton(page, 'Sam, asleep 1 hour 57 minutes, stop')).toBeVisible();
 });
 
 test('moving a wake time takes 2 taps', async ({ page }) => {
   await pressButton(page, "Adjust Alex's sleep");
-  await pressButton(page, '30 minutes later');
+  await pressButton(page, '+30 min');
 
   await expect(getButton(page, 'Alex, awake since 01:50, start')).toBeVisible();
 });

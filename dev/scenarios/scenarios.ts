@@ -80,7 +80,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'now-over-target': OVER_TARGET,
   'now-over-16-hours': OVER_16_HOURS,
   'now-awake-over-24-hours': storeRows(RUNNING_ROW, ['B', -2, '20:00', 200]),
-  'now-undo': { steps: tapEach('Adjust Sam', '15 minutes earlier') },
+  'now-undo': { steps: tapEach('Adjust Sam', '−15 min') },
   'now-save-failed': { failure: 'write', steps: tapEach('Alex, awake') },
   'now-clock-set-back': {
     ...storeRows(...WEEK_ROWS, ['B', 0, '02:30', 90]),

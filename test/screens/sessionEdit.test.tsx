@@ -216,7 +216,7 @@ describe('Still asleep', () => {
     const app = await openAddMode();
 
     await toggleCheckbox('Still asleep');
-    expect(getButton('Woke up time, not set')).toBeOnTheScreen();
+    expect(getButton('Woke up time, Set time')).toBeOnTheScreen();
     await pressButton('Save');
 
     expect(app.readSessions()).toMatchObject([

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppState } from '../AppContext';
@@ -13,8 +13,12 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-/** A decorative icon beside text. It grows with the system's text size. */
-export function Icon({ glyph: Glyph, color, isFilled = false }: IconProps): ReactElement {
+/** A decorative icon beside text. It grows with the system's text size, and is slow to render. */
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  color,
+  isFilled = false,
+}: IconProps): ReactElement {
   const scale = useAppState((state) => Math.min(state.fontScale, MAX_ICON_SCALE));
   return (
     <Glyph
@@ -24,6 +28,6 @@ export function Icon({ glyph: Glyph, color, isFilled = false }: IconProps): Reac
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

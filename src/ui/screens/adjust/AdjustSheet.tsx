@@ -27,11 +27,9 @@ import { useTheme } from '../../theme/useTheme';
 const EARLIER_ADJUSTMENTS: Adjustment[] = [-5, -15, -30];
 const LATER_ADJUSTMENTS: Adjustment[] = [15, 30, 'now'];
 
-function getLabels(adjustment: Adjustment): { label: string; spokenLabel?: string } {
-  if (adjustment === 'now') return { label: 'Just now' };
-  return adjustment < 0
-    ? { label: `−${-adjustment} min`, spokenLabel: `${-adjustment} minutes earlier` }
-    : { label: `+${adjustment} min`, spokenLabel: `${adjustment} minutes later` };
+function formatAdjustment(adjustment: Adjustment): string {
+  if (adjustment === 'now') return 'Just now';
+  return `${adjustment < 0 ? '−' : '+'}${Math.abs(adjustment)} min`;
 }
 
 export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): ReactElement | null {
@@ -67,7 +65,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
       {adjustments.map((adjustment) => (
         <Button
           key={adjustment}
-          {...getLabels(adjustment)}
+          label={formatAdjustment(adjustment)}
           isDisabled={
             validateSession(adjustSession(session, adjustment, nowMs), otherSessions, nowMs) !==
             null

@@ -1,34 +1,24 @@
-import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
-import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PARENTS, type Parent, type SleepSession } from '../../../domain/session';
 import { useActions, useDependencies } from '../../AppContext';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
 import { useFigures } from '../../hooks/useFigures';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../routes';
 import { SPACING } from '../../theme/metrics';
 import { LongerBlockSummary } from './LongerBlockSummary';
 import { NowHeader } from './NowHeader';
+import { NowLinks } from './NowLinks';
 import { ParentTile } from './ParentTile';
-
-const LINKS = [
-  { route: 'Totals', icon: ChartColumn },
-  { route: 'Timeline', icon: ChartGantt },
-  { route: 'Settings', icon: SettingsIcon },
-] as const;
 
 export function NowScreen({ navigation }: ScreenProps<'Now'>): ReactElement {
   const { haptics } = useDependencies();
   const { toggleSleep } = useActions();
   const figures = useFigures();
   const insets = useSafeAreaInsets();
-  const { bottomPadding, isShortScreen, isSingleColumn } = useLayout();
+  const { bottomPadding, isShortScreen } = useLayout();
 
   function editSession(session: SleepSession): void {
     navigation.navigate('SessionEdit', { sessionId: session.id });
@@ -68,19 +58,7 @@ export function NowScreen({ navigation }: ScreenProps<'Now'>): ReactElement {
           />
         ))}
         <LongerBlockSummary figures={figures} />
-        <Row>
-          {LINKS.map(({ route, icon }) => (
-            <Button
-              key={route}
-              label={route}
-              icon={icon}
-              variant="quiet"
-              isStacked={!isSingleColumn}
-              textVariant="label"
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
-        </Row>
+        <NowLinks navigation={navigation} />
       </ScrollView>
     </View>
   );

@@ -75,7 +75,7 @@ export function ParentTile({
       )}
       <View style={[styles.actions, !isSingleColumn && styles.actionRow]}>
         <Button
-          label={isAsleep ? 'Stop' : 'Start sleep'}
+          label={isAsleep ? 'Stop' : 'Start'}
           spokenLabel={`${name}, ${stateText.spoken}, ${isAsleep ? 'stop' : 'start'}`}
           icon={isAsleep ? Square : Play}
           isIconFilled

@@ -1,6 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDebt, formatSpokenDebt } from '../../../domain/formatDuration';
@@ -20,7 +20,11 @@ interface TileHeaderProps {
   debtMinutes: number;
 }
 
-export function TileHeader({ parent, isAsleep, debtMinutes }: TileHeaderProps): ReactElement {
+export const TileHeader = memo(function TileHeader({
+  parent,
+  isAsleep,
+  debtMinutes,
+}: TileHeaderProps): ReactElement {
   const { accent } = useTheme().parents[parent];
   const name = useParentNames()[parent];
   const hasLongName = useHasLongName();
@@ -39,7 +43,7 @@ export function TileHeader({ parent, isAsleep, debtMinutes }: TileHeaderProps): 
       </Text>
     </SpokenGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -21,29 +21,29 @@ export function DateTimeField({ label, valueMs, onPick }: DateTimeFieldProps): R
   const formatter = useFormatter();
   const { isSingleColumn } = useLayout();
   const boxStyle = [styles.box, { backgroundColor: palette.surface, borderColor: palette.border }];
-  const date = valueMs === null ? null : formatter.formatDate(valueMs);
-  const time = valueMs === null ? null : formatter.formatTime(valueMs);
+  const date = valueMs === null ? 'Not yet' : formatter.formatDate(valueMs);
+  const time = valueMs === null ? 'Set time' : formatter.formatTime(valueMs);
 
   return (
     <Section label={label}>
       <View style={[styles.fields, !isSingleColumn && styles.row]}>
         <Touchable
-          aria-label={`${label} date, ${date ?? 'not set'}`}
+          aria-label={`${label} date, ${date}`}
           onPress={() => onPick('date')}
           style={[boxStyle, styles.date]}
         >
-          <Text variant="button" isMuted={date === null}>
-            {date ?? 'Not yet'}
+          <Text variant="button" isMuted={valueMs === null}>
+            {date}
           </Text>
         </Touchable>
         <Touchable
-          aria-label={`${label} time, ${time ?? 'not set'}`}
+          aria-label={`${label} time, ${time}`}
           onPress={() => onPick('time')}
           style={[boxStyle, !isSingleColumn && styles.time]}
         >
-          {time === null ? (
+          {valueMs === null ? (
             <Text variant="button" color={palette.accent}>
-              Set time
+              {time}
             </Text>
           ) : (
             <Figure value={time} variant="title" />

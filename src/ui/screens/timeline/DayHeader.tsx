@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DailyTotal } from '../../../domain/calendarDays';
@@ -18,16 +19,19 @@ interface DayHeaderProps {
   isToday: boolean;
 }
 
-export function DayHeader({ dailyTotal, isToday }: DayHeaderProps): ReactElement {
+export const DayHeader = memo(function DayHeader({
+  dailyTotal,
+  isToday,
+}: DayHeaderProps): ReactElement {
   const palette = useTheme();
   const formatter = useFormatter();
-  const { canShowTimes } = useTimelineMetrics();
+  const { canShowTimes, headerHeight } = useTimelineMetrics();
   return (
     <SpokenGroup label={formatSpokenDailyTotal(dailyTotal, useParentNames(), formatter)}>
       <LaneRow
-        style={[styles.header, { backgroundColor: palette.surface }]}
+        style={{ height: headerHeight, backgroundColor: palette.surface }}
         axis={
-          <Text variant="label">
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
             {isToday ? 'Today' : formatter.formatShortDate(dailyTotal.day.startMs)}
           </Text>
         }
@@ -40,9 +44,8 @@ export function DayHeader({ dailyTotal, isToday }: DayHeaderProps): ReactElement
       />
     </SpokenGroup>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: 9 },
   total: { paddingStart: SPACING.small + 2 },
 });

@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { TimelineDay } from '../../../domain/buildTimeline';
 import type { SleepSession } from '../../../domain/session';
-import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
-import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { HourMark } from './HourMark';
 import { LaneRow } from './LaneRow';
 import { layoutLane, toOffset } from './layoutLane';
 import { SessionBar } from './SessionBar';
@@ -18,71 +17,43 @@ interface DayLanesProps {
   onEditSession(session: SleepSession): void;
 }
 
-export function DayLanes({ timelineDay, isToday, onEditSession }: DayLanesProps): ReactElement {
-  const palette = useTheme();
-  const formatter = useFormatter();
-  const { hourHeight, axisWidth, lineHeight } = useTimelineMetrics();
+// Each tick and save rebuilds every `timelineDay`, so the props are compared by value.
+export const DayLanes = memo(function DayLanes({
+  timelineDay,
+  isToday,
+  onEditSession,
+}: DayLanesProps): ReactElement {
+  const { formatHour, formatTime } = useFormatter();
+  const metrics = useTimelineMetrics();
+  const { hourHeight, lineHeight } = metrics;
   const { visibleRange, hourMarksMs, lanes } = timelineDay;
-  const height = toOffset(visibleRange.startMs, visibleRange, hourHeight);
-
-  function renderMark(instantMs: number, label: ReactElement | null, isNow: boolean): ReactElement {
-    const top = toOffset(instantMs, visibleRange, hourHeight) - lineHeight / 2;
-    return (
-      <View key={instantMs} aria-hidden style={[styles.mark, { top, height: lineHeight }]}>
-        <View style={{ width: axisWidth - SPACING.screen - 2 }}>{label}</View>
-        <View
-          style={[
-            styles.rule,
-            isNow
-              ? { height: 2, backgroundColor: palette.text }
-              : { backgroundColor: palette.surfaceRaised },
-          ]}
-        />
-      </View>
-    );
-  }
 
   function renderHourMark(instantMs: number): ReactElement {
-    const isBesideNowLabel = isToday && toOffset(instantMs, visibleRange, hourHeight) < lineHeight;
-    const label = (
-      <Text variant="minimum" isMuted>
-        {formatter.formatHour(instantMs)}
-      </Text>
-    );
-    return renderMark(instantMs, isBesideNowLabel ? null : label, false);
+    const offset = toOffset(instantMs, visibleRange, hourHeight);
+    const isBesideNowLabel = isToday && offset < lineHeight;
+    const label = isBesideNowLabel ? '' : formatHour(instantMs);
+    return <HourMark key={instantMs} offset={offset} label={label} metrics={metrics} />;
   }
 
   return (
-    <View style={isToday && { marginTop: lineHeight, minHeight: lineHeight / 2 }}>
+    <View>
       {hourMarksMs.map(renderHourMark)}
       <LaneRow
-        style={{ height }}
+        style={{ height: toOffset(visibleRange.startMs, visibleRange, hourHeight) }}
         renderLane={(parent) =>
           layoutLane(lanes[parent], visibleRange, hourHeight).map((layout) => (
-            <SessionBar key={layout.segment.session.id} layout={layout} onPress={onEditSession} />
+            <SessionBar
+              key={layout.segment.session.id}
+              layout={layout}
+              metrics={metrics}
+              onPress={onEditSession}
+            />
           ))
         }
       />
-      {isToday &&
-        renderMark(
-          visibleRange.endMs,
-          <Text variant="label" numberOfLines={1}>
-            {formatter.formatTime(visibleRange.endMs)}
-          </Text>,
-          true,
-        )}
+      {isToday && (
+        <HourMark isNow offset={0} label={formatTime(visibleRange.endMs)} metrics={metrics} />
+      )}
     </View>
   );
-}
-
-const styles = StyleSheet.create({
-  mark: {
-    position: 'absolute',
-    start: SPACING.screen,
-    end: SPACING.screen,
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  rule: { flex: 1, height: 1 },
-});
+}, isEqual);

@@ -1,26 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
-import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { buildTimeline } from '../../../domain/buildTimeline';
-import { RETENTION_DAYS } from '../../../domain/purgeSessions';
 import type { SleepSession } from '../../../domain/session';
 import { useAppState } from '../../AppContext';
 import { Button } from '../../components/Button';
 import { ParentLegend } from '../../components/ParentLegend';
 import { StatusMessage } from '../../components/StatusMessage';
-import { Text } from '../../components/Text';
 import { useHasLongName } from '../../hooks/useHasLongName';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../routes';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { DayHeader } from './DayHeader';
-import { DayLanes } from './DayLanes';
+import { DayList } from './DayList';
 import { LaneRow } from './LaneRow';
-
-// Two days always fill the screen. SectionList counts a header, an item and a footer for each.
-const INITIAL_CELL_COUNT = 6;
 
 export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactElement {
   const palette = useTheme();
@@ -28,23 +22,13 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactEl
   const hasLongName = useHasLongName();
   const sessions = useAppState((state) => state.sessions);
   const nowMs = useAppState((state) => state.nowMs);
-  const sections = useMemo(
-    () =>
-      buildTimeline(sessions, nowMs).map((timelineDay, index) => ({
-        key: String(timelineDay.day.startMs),
-        timelineDay,
-        isToday: index === 0,
-        data: [timelineDay],
-      })),
-    [sessions, nowMs],
-  );
-  const isEmpty = sections.every(
-    ({ timelineDay: { lanes } }) => lanes.A.length + lanes.B.length === 0,
-  );
+  const days = useMemo(() => buildTimeline(sessions, nowMs), [sessions, nowMs]);
+  const isEmpty = days.every(({ lanes }) => lanes.A.length + lanes.B.length === 0);
 
-  function editSession(session: SleepSession): void {
-    navigation.navigate('SessionEdit', { sessionId: session.id });
-  }
+  const editSession = useCallback(
+    (session: SleepSession) => navigation.navigate('SessionEdit', { sessionId: session.id }),
+    [navigation],
+  );
 
   return (
     <View style={styles.screen}>
@@ -67,23 +51,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactEl
               />
             )}
           />
-          <SectionList
-            sections={sections}
-            initialNumToRender={INITIAL_CELL_COUNT}
-            maxToRenderPerBatch={INITIAL_CELL_COUNT / 2}
-            stickySectionHeadersEnabled
-            renderSectionHeader={({ section }) => (
-              <DayHeader dailyTotal={section.timelineDay} isToday={section.isToday} />
-            )}
-            renderItem={({ item, section }) => (
-              <DayLanes timelineDay={item} isToday={section.isToday} onEditSession={editSession} />
-            )}
-            ListFooterComponent={
-              <Text variant="caption" isMuted isCentered style={styles.retentionNote}>
-                {`Sleep older than 7 days is hidden here, and kept for ${RETENTION_DAYS} days.`}
-              </Text>
-            }
-          />
+          <DayList days={days} onEditSession={editSession} />
         </>
       )}
       <View
@@ -106,6 +74,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   empty: { flexGrow: 1 },
   legend: { paddingBottom: 10, paddingTop: 2 },
-  retentionNote: { padding: 24 },
   footer: { borderTopWidth: 1, paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
 });

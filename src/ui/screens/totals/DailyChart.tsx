@@ -20,12 +20,13 @@ import { TotalsCard } from './TotalsCard';
 const DAY_COUNT = 7;
 const PLOT_HEIGHT = 124;
 const PLOT_PADDING = 8;
+const AXIS_LABEL_HEIGHT = 17;
 
 export function DailyChart(): ReactElement {
   const palette = useTheme();
   const formatter = useFormatter();
   const names = useParentNames();
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const sessions = useAppState((state) => state.sessions);
   const nowMs = useAppState((state) => state.nowMs);
   const targetMinutes = useAppState((state) => state.settings.targetMinutes);
@@ -60,38 +61,42 @@ export function DailyChart(): ReactElement {
       )}
       <View style={styles.plot}>
         {days.map((dailyTotal) => (
-          <Touchable
-            key={dailyTotal.day.startMs}
-            aria-label={formatSpokenDailyTotal(dailyTotal, names, formatter)}
-            onPress={() => setSelectedStartMs(dailyTotal.day.startMs)}
-            style={[
-              styles.day,
-              dailyTotal === selectedDay && { backgroundColor: palette.surfaceRaised },
-            ]}
-          >
-            <View style={styles.bars}>
-              {PARENTS.map((parent) => (
-                <View
-                  key={parent}
-                  style={[
-                    styles.bar,
-                    {
-                      height: dailyTotal.totalMin[parent] * pointsPerMinute,
-                      backgroundColor: palette.parents[parent].accent,
-                    },
-                  ]}
-                />
-              ))}
-            </View>
-            <Text
-              variant="minimum"
-              isMuted={dailyTotal !== selectedDay}
-              isCentered
-              numberOfLines={1}
+          <View key={dailyTotal.day.startMs} style={styles.column}>
+            <Touchable
+              aria-label={formatSpokenDailyTotal(dailyTotal, names, formatter)}
+              onPress={() => setSelectedStartMs(dailyTotal.day.startMs)}
+              style={[
+                styles.day,
+                { paddingBottom: 10 + AXIS_LABEL_HEIGHT * fontScale },
+                dailyTotal === selectedDay && { backgroundColor: palette.surfaceRaised },
+              ]}
             >
-              {getAxisLabel(dailyTotal)}
-            </Text>
-          </Touchable>
+              <View style={styles.bars}>
+                {PARENTS.map((parent) => (
+                  <View
+                    key={parent}
+                    style={[
+                      styles.bar,
+                      {
+                        height: dailyTotal.totalMin[parent] * pointsPerMinute,
+                        backgroundColor: palette.parents[parent].accent,
+                      },
+                    ]}
+                  />
+                ))}
+              </View>
+            </Touchable>
+            <View aria-hidden style={styles.axisLabel}>
+              <Text
+                variant="minimum"
+                isMuted={dailyTotal !== selectedDay}
+                isCentered
+                numberOfLines={1}
+              >
+                {getAxisLabel(dailyTotal)}
+              </Text>
+            </View>
+          </View>
         ))}
         <View
           style={[
@@ -117,7 +122,9 @@ const styles = StyleSheet.create({
   },
   readoutDate: { flexGrow: 1 },
   plot: { flexDirection: 'row', marginHorizontal: -SPACING.small, marginBottom: -4 },
-  day: { flex: 1, gap: 4, borderRadius: RADII.bar, paddingTop: PLOT_PADDING, paddingBottom: 6 },
+  column: { flex: 1 },
+  day: { borderRadius: RADII.bar, paddingTop: PLOT_PADDING },
+  axisLabel: { position: 'absolute', left: 0, right: 0, bottom: 6, pointerEvents: 'none' },
   bars: {
     height: PLOT_HEIGHT,
     flexDirection: 'row',
