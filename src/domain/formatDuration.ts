@@ -1,12 +1,9 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import { formatCount } from './formatCount';
+
 function splitMinutes(totalMinutes: number): { hours: number; minutes: number } {
   return { hours: Math.floor(totalMinutes / minutesInHour), minutes: totalMinutes % minutesInHour };
-}
-
-/** Formats a count with a regular English noun: "1 sleep", "2 sleeps". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** 102 gives "1:42". */

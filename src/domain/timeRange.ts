@@ -34,6 +34,10 @@ export function floorToMinutes(durationMs: number): number {
   return Math.max(0, Math.floor(durationMs / millisecondsInMinute));
 }
 
+export function isInSameMinute(firstMs: number, secondMs: number): boolean {
+  return Math.floor(firstMs / millisecondsInMinute) === Math.floor(secondMs / millisecondsInMinute);
+}
+
 export function toIsoString(instantMs: number): string {
   return new Date(instantMs).toISOString();
 }

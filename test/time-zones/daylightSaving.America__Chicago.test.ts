@@ -1,10 +1,10 @@
 // On 2026-11-01, 02:00-05:00 becomes 01:00-06:00.
-import { calculateDailyTotals } from '../../src/domain/calendarDays';
 import {
   applyPickedDay,
   applyPickedEndTime,
   applyPickedStartTime,
-} from '../../src/domain/editDraft';
+} from '../../src/domain/applyPickedTime';
+import { calculateDailyTotals } from '../../src/domain/calendarDays';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession, MINUTE_MS } from '../support/factories';
 

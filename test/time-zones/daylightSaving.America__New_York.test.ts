@@ -1,8 +1,8 @@
 // On 2027-03-14, 02:00-05:00 becomes 03:00-04:00.
+import { applyPickedEndTime, applyPickedStartTime } from '../../src/domain/applyPickedTime';
 import { buildTimeline } from '../../src/domain/buildTimeline';
 import { calculateFigures } from '../../src/domain/calculateFigures';
 import { calculateDailyTotals } from '../../src/domain/calendarDays';
-import { applyPickedEndTime, applyPickedStartTime } from '../../src/domain/editDraft';
 import { toDraft } from '../../src/domain/session';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession } from '../support/factories';

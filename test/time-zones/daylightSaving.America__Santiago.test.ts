@@ -1,6 +1,6 @@
 // On 2026-09-06, 00:00-04:00 becomes 01:00-03:00. On 2026-04-04, 24:00-03:00 becomes 23:00-04:00.
+import { applyPickedEndTime, applyPickedStartTime } from '../../src/domain/applyPickedTime';
 import { calculateDailyTotals } from '../../src/domain/calendarDays';
-import { applyPickedEndTime, applyPickedStartTime } from '../../src/domain/editDraft';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession } from '../support/factories';
 

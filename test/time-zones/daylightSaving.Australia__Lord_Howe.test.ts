@@ -1,6 +1,6 @@
 // On 2026-10-04, 02:00+10:30 becomes 02:30+11:00. On 2026-04-05, 02:00+11:00 becomes 01:30+10:30.
+import { applyPickedEndTime } from '../../src/domain/applyPickedTime';
 import { calculateDailyTotals } from '../../src/domain/calendarDays';
-import { applyPickedEndTime } from '../../src/domain/editDraft';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession } from '../support/factories';
 

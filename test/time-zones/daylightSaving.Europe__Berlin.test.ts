@@ -1,8 +1,8 @@
 // On 2026-10-25, 03:00+02:00 becomes 02:00+01:00.
+import { applyPickedDay, applyPickedEndTime } from '../../src/domain/applyPickedTime';
 import { buildTimeline } from '../../src/domain/buildTimeline';
 import { calculateFigures } from '../../src/domain/calculateFigures';
 import { calculateDailyTotals } from '../../src/domain/calendarDays';
-import { applyPickedDay, applyPickedEndTime } from '../../src/domain/editDraft';
 import { toDraft } from '../../src/domain/session';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession } from '../support/factories';

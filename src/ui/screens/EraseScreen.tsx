@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../domain/formatDuration';
+import { formatCount } from '../../domain/formatCount';
 import { useActions, useAppState } from '../AppContext';
 import { Button } from '../components/Button';
 import { Row } from '../components/Row';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { ImportRow } from '../../../domain/csv/importTypes';
 import { planImport } from '../../../domain/csv/planImport';
-import { formatCount } from '../../../domain/formatDuration';
+import { formatCount } from '../../../domain/formatCount';
 import { getParentNames } from '../../../domain/settings';
 import { useAppContext } from '../../AppContext';
 import { Button } from '../../components/Button';

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan } from '../../../domain/csv/planImport';
-import { formatCount } from '../../../domain/formatDuration';
+import { formatCount } from '../../../domain/formatCount';
 import { RETENTION_DAYS } from '../../../domain/purgeSessions';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

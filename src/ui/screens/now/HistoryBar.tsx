@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ParentFigures } from '../../../domain/calculateFigures';
-import { formatCount, formatSpokenDuration } from '../../../domain/formatDuration';
+import { formatCount } from '../../../domain/formatCount';
+import { formatSpokenDuration } from '../../../domain/formatDuration';
 import type { Parent } from '../../../domain/session';
 import { DAY_MS } from '../../../domain/timeRange';
 import { useAppState } from '../../AppContext';

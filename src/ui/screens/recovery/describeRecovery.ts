@@ -1,4 +1,4 @@
-import { formatCount } from '../../../domain/formatDuration';
+import { formatCount } from '../../../domain/formatCount';
 import type { RecoveryReport } from '../../../storage/loadAppData';
 
 function getTitle({

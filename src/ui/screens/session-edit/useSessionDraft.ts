@@ -3,13 +3,13 @@ import { useState } from 'react';
 import {
   applyPickedDay,
   applyPickedEndTime,
-  createDefaultDraft,
   getTimeOfDay,
   moveDraftStart,
-  snapToNeighbours,
-} from '../../../domain/editDraft';
+} from '../../../domain/applyPickedTime';
+import { createDefaultDraft } from '../../../domain/createDefaultDraft';
 import { toDraft, type Parent, type SessionDraft } from '../../../domain/session';
 import { findSession, removeSession } from '../../../domain/sessionList';
+import { snapToNeighbours } from '../../../domain/snapToNeighbours';
 import { MINUTE_MS } from '../../../domain/timeRange';
 import { validateSession, type SessionError } from '../../../domain/validateSession';
 import { useAppContext, useAppState } from '../../AppContext';

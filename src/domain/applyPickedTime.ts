@@ -1,19 +1,9 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { getDayStartMs } from './calendarDays';
-import {
-  getOccupiedRange,
-  toDraft,
-  type Parent,
-  type SessionDraft,
-  type SleepSession,
-} from './session';
-import { compareByStart } from './sessionList';
-import { HOUR_MS, MINUTE_MS } from './timeRange';
+import type { SessionDraft } from './session';
+import { isInSameMinute, MINUTE_MS } from './timeRange';
 import { validateDuration } from './validateSession';
-
-const DEFAULT_DRAFT_MS = HOUR_MS;
-const MIN_DEFAULT_DRAFT_MS = 5 * MINUTE_MS;
 
 export interface TimeOfDay {
   hours: number;
@@ -23,10 +13,6 @@ export interface TimeOfDay {
 export function getTimeOfDay(instantMs: number): TimeOfDay {
   const date = new Date(instantMs);
   return { hours: date.getHours(), minutes: date.getMinutes() };
-}
-
-function isInSameMinute(firstMs: number, secondMs: number): boolean {
-  return Math.floor(firstMs / MINUTE_MS) === Math.floor(secondMs / MINUTE_MS);
 }
 
 function hasTimeOfDay(instantMs: number, time: TimeOfDay): boolean {
@@ -86,52 +72,4 @@ export function moveDraftStart(draft: SessionDraft, time: TimeOfDay, nowMs: numb
   const movedDraft = { ...draft, startMs: crossesMidnight ? nextDayMs : pickedMs };
   if (endMs === null || endMs <= nowMs) return movedDraft;
   return { ...movedDraft, endMs: applyPickedEndTime(movedDraft, getTimeOfDay(endMs)) };
-}
-
-/**
- * Moves each time that differs from `initialDraft` to a neighbour's boundary in the same minute,
- * because the picker cannot select seconds.
- */
-export function snapToNeighbours(
-  draft: SessionDraft,
-  initialDraft: SessionDraft,
-  otherSessions: SleepSession[],
-): SessionDraft {
-  const isStartPicked = draft.startMs !== initialDraft.startMs;
-  const pickedEndMs = draft.endMs === initialDraft.endMs ? null : draft.endMs;
-  if (!isStartPicked && pickedEndMs === null) return draft;
-
-  const neighbours = otherSessions.filter(({ parent }) => parent === draft.parent).map(toDraft);
-  const previousEndsMs = neighbours
-    .map((neighbour) => getOccupiedRange(neighbour).endMs)
-    .filter((endMs) => isStartPicked && isInSameMinute(endMs, draft.startMs));
-  const nextStartsMs = neighbours
-    .map((neighbour) => neighbour.startMs)
-    .filter((startMs) => pickedEndMs !== null && isInSameMinute(startMs, pickedEndMs));
-  return {
-    parent: draft.parent,
-    startMs: Math.max(draft.startMs, ...previousEndsMs),
-    endMs: nextStartsMs.length > 0 ? Math.min(...nextStartsMs) : draft.endMs,
-  };
-}
-
-/** Returns the hour up to `nowMs`, shortened or moved back into the latest gap between sessions. */
-export function createDefaultDraft(
-  sessions: SleepSession[],
-  parent: Parent,
-  nowMs: number,
-): SessionDraft {
-  const newestFirst = sessions
-    .filter((session) => session.parent === parent)
-    .sort(compareByStart)
-    .reverse();
-  let endMs = nowMs;
-  for (const session of newestFirst) {
-    const occupied = getOccupiedRange(toDraft(session));
-    if (endMs - occupied.endMs >= MIN_DEFAULT_DRAFT_MS) {
-      return { parent, startMs: Math.max(occupied.endMs, endMs - DEFAULT_DRAFT_MS), endMs };
-    }
-    endMs = Math.min(endMs, occupied.startMs);
-  }
-  return { parent, startMs: endMs - DEFAULT_DRAFT_MS, endMs };
 }
