@@ -30,7 +30,7 @@ export interface DeviceLocale {
 }
 
 /** `linkOpened`: the running app received a URL of its scheme, as a widget tap sends. */
-export type LifecycleEvent = 'foreground' | 'background' | 'linkOpened';
+type LifecycleEvent = 'foreground' | 'background' | 'linkOpened';
 
 export interface AppLifecycle {
   subscribe(listener: (event: LifecycleEvent) => void): Unsubscribe;
@@ -59,7 +59,7 @@ export interface WidgetPublisher {
   publish(timeline: WidgetTimeline): void;
 }
 
-export interface PickedFile {
+interface PickedFile {
   sizeBytes: number;
   readText(): Promise<string>;
 }

@@ -1,13 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 
-import type { AppLifecycle, Unsubscribe } from '../ports';
+import type { AppLifecycle } from '../ports';
 
 /** Hermes caches the time zone for the life of the runtime, so a new zone needs a new runtime. */
-export function reloadOnTimeZoneChange(lifecycle: AppLifecycle): Unsubscribe {
+export function reloadOnTimeZoneChange(lifecycle: AppLifecycle): void {
   const launchTimeZone = getCalendars()[0].timeZone;
 
-  return lifecycle.subscribe((event) => {
+  lifecycle.subscribe((event) => {
     if (event !== 'foreground') return;
     const { timeZone } = getCalendars()[0];
     if (timeZone === launchTimeZone) return;

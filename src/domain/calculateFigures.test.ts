@@ -1,5 +1,6 @@
 import {
   buildSession,
+  buildSessionHoursAgo,
   HOUR_MS,
   MINUTE_MS,
   NOW_MS,
@@ -12,10 +13,6 @@ const TARGET_MINUTES = 420;
 
 function calculateFiguresOfA(sessions, targetMinutes = TARGET_MINUTES) {
   return calculateFigures(sessions, targetMinutes, NOW_MS).parents.A;
-}
-
-function buildSessionHoursAgo(startHoursAgo, endHoursAgo) {
-  return buildSession({ start: subtractHours(startHoursAgo), end: subtractHours(endHoursAgo) });
 }
 
 describe('totals', () => {

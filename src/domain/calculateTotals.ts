@@ -39,7 +39,7 @@ export function selectCountedRanges(sessions: SleepSession[], sinceMs: number): 
   return ranges;
 }
 
-/** Sums milliseconds and floors once, so that debt never rounds in the parent's favour. */
+/** Sums milliseconds and floors once, so that the seconds of each range are not lost. */
 export function sumOverlapMinutes(ranges: TimeRange[], window: TimeRange): number {
   let overlapMs = 0;
   for (const range of ranges) overlapMs += calculateOverlapMs(range, window);

@@ -19,6 +19,7 @@ function isClockTrusted(sessions: SleepSession[], nowMs: number): boolean {
 
 /** Removes the sessions that ended over RETENTION_MS ago. Returns `sessions` when none is removed. */
 export function purgeSessions(sessions: SleepSession[], nowMs: number): SleepSession[] {
+  // selectSessionsSince excludes its bound, and an age of exactly RETENTION_MS is retained.
   const retained = selectSessionsSince(sessions, nowMs - RETENTION_MS - 1);
   return retained.length < sessions.length && isClockTrusted(sessions, nowMs) ? retained : sessions;
 }

@@ -1,10 +1,5 @@
-import { buildSession, subtractHours } from '../../test/support/factories';
+import { buildSession, buildSessionHoursAgo } from '../../test/support/factories';
 import { selectValidSessions } from './selectValidSessions';
-
-function buildSessionHoursAgo(startHoursAgo, endHoursAgo, parent = 'A') {
-  const end = endHoursAgo === null ? null : subtractHours(endHoursAgo);
-  return buildSession({ parent, start: subtractHours(startHoursAgo), end });
-}
 
 test.each([
   ['sessions in their stored order', [buildSessionHoursAgo(2, 1), buildSessionHoursAgo(9, 8)]],

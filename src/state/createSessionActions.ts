@@ -28,9 +28,10 @@ import {
 } from './appState';
 import { commitChange } from './commitChange';
 
-export type SaveResult = 'saved' | 'invalid' | 'failed';
+type SaveResult = 'saved' | 'invalid' | 'failed';
 
 export interface SessionActions {
+  /** Returns the resolved tap also when its write failed, which sets the saveFailed notice. */
   toggleSleep(parent: Parent): TapResult;
   adjustLatestSession(parent: Parent, adjustment: Adjustment): SaveResult;
   undoChange(): void;

@@ -1,9 +1,9 @@
+import { createTestStore } from '../../test/support/createTestStore';
 import { buildSession, buildSettings, NOW_MS, subtractHours } from '../../test/support/factories';
-import { createFakeDependencies, readStoredValue } from '../../test/support/fakes';
+import { readStoredValue } from '../../test/support/fakes';
 import { calculateTotals, selectCountedRanges } from '../domain/calculateTotals';
 import { formatSleepLog } from '../domain/csv/formatSleepLog';
 import { parseSleepLog } from '../domain/csv/parseSleepLog';
-import { createAppStore } from './createAppStore';
 
 const SESSIONS = [
   buildSession({ start: subtractHours(30), end: subtractHours(26) }),
@@ -12,12 +12,6 @@ const SESSIONS = [
 ];
 const LOG_TEXT = formatSleepLog(SESSIONS, { A: 'Sam', B: 'Alex' });
 const { rows: ROWS } = parseSleepLog(LOG_TEXT);
-
-function createTestStore(options) {
-  const dependencies = createFakeDependencies(options);
-  const store = createAppStore(dependencies);
-  return { ...dependencies, store, actions: store.actions };
-}
 
 function getTotals(store) {
   return calculateTotals(selectCountedRanges(store.getState().sessions, 0), 420, NOW_MS).parents;

@@ -1,17 +1,15 @@
+import { createTestStore } from '../../test/support/createTestStore';
 import { HOUR_MS, NOW_MS } from '../../test/support/factories';
-import { createFakeDependencies, createFakeStorage } from '../../test/support/fakes';
-import { createAppStore } from './createAppStore';
+import { createFakeStorage } from '../../test/support/fakes';
 import { startWidgetSync } from './startWidgetSync';
 
 const PUBLISH_DELAY_MS = 200;
 
 function launchApp(options) {
-  const dependencies = createFakeDependencies(options);
-  const store = createAppStore(dependencies);
-  const stopSync = startWidgetSync(store, dependencies);
-  dependencies.clock.advanceBy(PUBLISH_DELAY_MS);
-  const { timelines } = dependencies.widgetPublisher;
-  return { ...dependencies, actions: store.actions, stopSync, timelines };
+  const testStore = createTestStore(options);
+  const stopSync = startWidgetSync(testStore.store, testStore);
+  testStore.clock.advanceBy(PUBLISH_DELAY_MS);
+  return { ...testStore, stopSync, timelines: testStore.widgetPublisher.timelines };
 }
 
 function createUnreadableStorage() {

@@ -61,41 +61,41 @@ function importDrafts(app, model, drafts) {
     const isAdded = added.some((session) => areTimesWithin(0, row, session));
     assert.ok(isAdded, `Import omitted the valid row with startMs=${row.startMs}`);
   }
-  if (added.length > 0 || !isSaved) model.write('sessions', [...model.sessions, ...added]);
+  if (added.length > 0 || !isSaved) model.writeValue('sessions', [...model.sessions, ...added]);
 
   // The model is unchanged, so the comparison after the step fails if this adds anything.
   app.actions.importRows(rows);
 }
 
-function restart(app, model) {
+function restartApp(app, model) {
   Object.assign(app, createTestStore({ storage: app.storage, clock: app.clock }));
-  model.restart();
+  model.restartApp();
 }
 
 /** Each handler performs one step on both the real `app` and the reference `model`. */
 const STEP_HANDLERS = {
   tap(app, model, { parent }) {
     app.actions.toggleSleep(parent);
-    model.tap(parent);
+    model.toggleSleep(parent);
   },
   adjust(app, model, { parent, adjustment }) {
     app.actions.adjustLatestSession(parent, adjustment);
-    model.adjust(parent, adjustment);
+    model.adjustLatestSession(parent, adjustment);
   },
   undo(app, model) {
     app.actions.undoChange();
-    model.undo();
+    model.undoChange();
   },
   add(app, model, { relativeDraft }) {
     const draft = resolveDraft(model, relativeDraft);
-    assert.equal(app.actions.saveSession(draft) === 'saved', model.saveIfValid(draft));
+    assert.equal(app.actions.saveSession(draft) === 'saved', model.saveDraftIfValid(draft));
   },
   edit(app, model, { sessionIndex, relativeDraft }) {
     const session = selectSession(model, sessionIndex);
     if (!session) return;
     const draft = resolveDraft(model, relativeDraft);
     const result = app.actions.saveSession(draft, findSessionId(app, session));
-    assert.equal(result === 'saved', model.saveIfValid(draft, session));
+    assert.equal(result === 'saved', model.saveDraftIfValid(draft, session));
   },
   delete(app, model, { sessionIndex }) {
     const session = selectSession(model, sessionIndex);
@@ -115,7 +115,7 @@ const STEP_HANDLERS = {
   },
   saveTarget(app, model, { targetMinutes }) {
     const isSaved = app.actions.saveSettings(buildSettings({ targetMinutes }));
-    assert.equal(isSaved, model.write('targetMinutes', targetMinutes));
+    assert.equal(isSaved, model.writeValue('targetMinutes', targetMinutes));
   },
   moveClock(app, model, { offsetMs }) {
     app.clock.setNowMs(app.clock.getNowMs() + offsetMs);
@@ -124,15 +124,15 @@ const STEP_HANDLERS = {
   },
   erase(app, model) {
     app.actions.eraseData();
-    model.erase();
+    model.eraseData();
   },
-  restart,
+  restart: restartApp,
   restartWithoutMainInstance(app, model) {
     // The restore needs a main write; without one, the app shows only the retry screen.
     if (model.failingInstance === 'main') return;
     app.storage.main.values.clear();
     model.restoreBackup();
-    restart(app, model);
+    restartApp(app, model);
   },
 };
 

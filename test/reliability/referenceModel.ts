@@ -13,7 +13,7 @@ export function areOverlapping(first, second, marginMs = 0) {
   );
 }
 
-export function hasValidTimes({ startMs, endMs }, nowMs) {
+function hasValidTimes({ startMs, endMs }, nowMs) {
   if (endMs === null) return startMs <= nowMs && nowMs - startMs <= MAX_DURATION_MS;
   return startMs < endMs && endMs <= nowMs && endMs - startMs <= MAX_DURATION_MS;
 }
@@ -65,7 +65,7 @@ export class ReferenceModel {
   }
 
   /** `key` is 'sessions' or 'targetMinutes'. Returns false when the write fails. */
-  write(key, value) {
+  writeValue(key, value) {
     this.undoOffer = null;
     if (this.failingInstance === 'main') return false;
     this[key] = value;
@@ -74,64 +74,70 @@ export class ReferenceModel {
   }
 
   /** Replaces `previous`, if any, with `draft`. Returns false when `draft` is not stored. */
-  save({ parent, startMs, endMs }, previous) {
+  saveDraft({ parent, startMs, endMs }, previous) {
     const createdMs = previous?.createdMs ?? this.nowMs;
     const session = { parent, startMs, endMs, createdMs, updatedMs: this.nowMs };
     const others = this.sessions.filter((other) => other !== previous);
     if (others.some((other) => areOverlapping(session, other))) return false;
-    return this.write('sessions', [...others, session]);
+    return this.writeValue('sessions', [...others, session]);
   }
 
-  saveIfValid(draft, previous) {
-    return hasValidTimes(draft, this.nowMs) && this.save(draft, previous);
+  saveDraftIfValid(draft, previous) {
+    return hasValidTimes(draft, this.nowMs) && this.saveDraft(draft, previous);
   }
 
   /** Offers Undo when `applyChange` returns true. */
-  applyUndoable(applyChange) {
+  applyUndoableChange(applyChange) {
     const { sessions } = this;
     if (applyChange()) this.undoOffer = { sessions, offeredMs: this.nowMs };
   }
 
-  tap(parent) {
+  toggleSleep(parent) {
     const latest = this.findLatestSession(parent);
-    if (latest?.endMs === null) this.stop(latest);
+    if (latest?.endMs === null) this.stopSession(latest);
     // The notice that explains the rejected start replaces the Undo notice.
     else if (latest && latest.endMs > this.nowMs) this.undoOffer = null;
-    else this.start(parent, latest && this.nowMs - latest.endMs <= 60_000 ? latest : undefined);
+    else
+      this.startSession(parent, latest && this.nowMs - latest.endMs <= 60_000 ? latest : undefined);
   }
 
-  start(parent, reopened) {
+  startSession(parent, reopened) {
     const draft = { parent, startMs: reopened?.startMs ?? this.nowMs, endMs: null };
-    this.applyUndoable(() => this.save(draft, reopened));
+    this.applyUndoableChange(() => this.saveDraft(draft, reopened));
     if (this.failingInstance !== 'main') this.lastStartTapMs[parent] = this.nowMs;
   }
 
-  stop(session) {
+  stopSession(session) {
     const isDoubleTap = [session.startMs, this.lastStartTapMs[session.parent]].some(
       (sinceMs) => sinceMs <= this.nowMs && this.nowMs < sinceMs + 1000,
     );
     if (isDoubleTap) return;
-    this.applyUndoable(() => this.saveIfValid({ ...session, endMs: this.nowMs }, session));
+    this.applyUndoableChange(() =>
+      this.saveDraftIfValid({ ...session, endMs: this.nowMs }, session),
+    );
   }
 
-  adjust(parent, adjustment) {
+  adjustLatestSession(parent, adjustment) {
     const session = this.findLatestSession(parent);
     if (!session) return;
     const field = session.endMs === null ? 'startMs' : 'endMs';
     const movedMs = adjustment === 'now' ? this.nowMs : session[field] + adjustment * MINUTE_MS;
-    this.applyUndoable(() => this.saveIfValid({ ...session, [field]: movedMs }, session));
+    this.applyUndoableChange(() =>
+      this.saveDraftIfValid({ ...session, [field]: movedMs }, session),
+    );
   }
 
-  undo() {
+  undoChange() {
     if (!this.undoOffer) return;
     const { sessions } = this.undoOffer;
     // A failed Undo is offered again.
-    if (!this.write('sessions', sessions)) this.undoOffer = { sessions, offeredMs: this.nowMs };
+    if (!this.writeValue('sessions', sessions))
+      this.undoOffer = { sessions, offeredMs: this.nowMs };
   }
 
   deleteSession(session) {
     const others = this.sessions.filter((other) => other !== session);
-    this.write('sessions', others);
+    this.writeValue('sessions', others);
   }
 
   /** Returns the `rows` that an import must add exactly: valid, and a minute from any other sleep. */
@@ -152,7 +158,7 @@ export class ReferenceModel {
     if (this.nowMs < offeredMs || this.nowMs >= offeredMs + 10_000) this.undoOffer = null;
   }
 
-  erase() {
+  eraseData() {
     this.undoOffer = null;
     if (this.failingInstance === 'backup') return;
     this.backup = { sessions: [], targetMinutes: null };
@@ -164,16 +170,16 @@ export class ReferenceModel {
     this.targetMinutes = this.backup.targetMinutes;
   }
 
-  restart() {
+  restartApp() {
     this.undoOffer = null;
     this.lastStartTapMs = {};
     if (this.failingInstance !== 'backup') {
       this.backup = { sessions: this.sessions, targetMinutes: this.targetMinutes };
     }
-    this.purge();
+    this.purgeSessions();
   }
 
-  purge() {
+  purgeSessions() {
     const expired = this.sessions.filter((session) => isExpired(session, this.nowMs));
     const retained = this.sessions.filter((session) => !expired.includes(session));
     const isOlderThan = (dayCount, { endMs }) =>
@@ -181,6 +187,6 @@ export class ReferenceModel {
     const isDeferred =
       expired.every((session) => isOlderThan(180, session)) &&
       !retained.some((session) => isOlderThan(7, session));
-    if (expired.length > 0 && !isDeferred) this.write('sessions', retained);
+    if (expired.length > 0 && !isDeferred) this.writeValue('sessions', retained);
   }
 }

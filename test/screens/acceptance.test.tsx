@@ -10,6 +10,7 @@ import {
   pressButton,
   pressStart,
   pressStop,
+  submitSetup,
 } from '../support/userActions';
 
 const SAM_SESSION = buildSession({ start: '2027-01-10T01:00Z', end: '2027-01-10T03:00Z' });
@@ -24,16 +25,10 @@ const ALEX_13_HOURS = [
   buildSession({ parent: 'B', start: '2027-01-09T22:00Z', end: '2027-01-10T03:00Z' }),
 ];
 
-async function completeSetup() {
-  await fillField('Parent A', 'Sam');
-  await fillField('Parent B', 'Alex');
-  await pressButton('Start');
-}
-
 test('first run: setup opens Now with both parents awake and a debt of 7:00', async () => {
   await renderApp({ settings: null });
 
-  await completeSetup();
+  await submitSetup('Sam', 'Alex');
 
   expect(getButton('Sam, awake, start')).toBeOnTheScreen();
   expect(getButton('Alex, awake, start')).toBeOnTheScreen();
@@ -146,7 +141,7 @@ test('erase: setup appears, and Timeline is empty afterwards', async () => {
   await pressButton('Erase');
 
   expect(screen.getByLabelText('Parent A')).toHaveDisplayValue('');
-  await completeSetup();
+  await submitSetup('Sam', 'Alex');
   await pressButton('Timeline');
   expect(getHeading('No sleep logged yet.')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { buildSession, buildSettings } from '../support/factories';
 import { createFakeStorage, createRawStorage, dumpStorage } from '../support/fakes';
 import { renderApp } from '../support/renderApp';
 import { getButton, getHeading, listScreenTitles } from '../support/screenQueries';
-import { fillField, openPicker, pressButton } from '../support/userActions';
+import { fillField, openPicker, pressButton, submitSetup } from '../support/userActions';
 
 const SESSION = buildSession({ start: '2027-01-10T01:30Z' });
 const INVALID_RECORD = { id: 'no-other-field' };
@@ -51,9 +51,7 @@ describe('invalid data', () => {
     expect(getHeading("Your settings couldn't be read")).toBeOnTheScreen();
 
     await pressButton('Continue');
-    await fillField('Parent A', 'Sam');
-    await fillField('Parent B', 'Alex');
-    await pressButton('Start');
+    await submitSetup('Sam', 'Alex');
 
     expect(getButton(RUNNING_TILE)).toBeOnTheScreen();
   });

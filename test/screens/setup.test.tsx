@@ -3,13 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSettings } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { getButton, getGroup, listAnnouncements, listScreenTitles } from '../support/screenQueries';
-import { fillField, pressButton } from '../support/userActions';
-
-async function submitNames(nameA, nameB) {
-  await fillField('Parent A', nameA);
-  await fillField('Parent B', nameB);
-  await pressButton('Start');
-}
+import { fillField, pressButton, submitSetup } from '../support/userActions';
 
 test('the form opens with a target of 7 h and no error', async () => {
   await renderApp({ settings: null });
@@ -22,7 +16,7 @@ test('Start stores the trimmed names and the target', async () => {
   const app = await renderApp({ settings: null });
 
   await pressButton('Increase target');
-  await submitNames(' Zoë ', '健太 🌙');
+  await submitSetup(' Zoë ', '健太 🌙');
 
   expect(app.readSettings()).toEqual(
     buildSettings({ parentAName: 'Zoë', parentBName: '健太 🌙', targetMinutes: 450 }),
@@ -32,7 +26,7 @@ test('Start stores the trimmed names and the target', async () => {
 test('Start removes Setup from the stack', async () => {
   await renderApp({ settings: null });
 
-  await submitNames('Sam', 'Alex');
+  await submitSetup('Sam', 'Alex');
 
   expect(listScreenTitles()).toEqual(['Now']);
 });
@@ -44,7 +38,7 @@ test.each([
 ])('Start shows "$expectedError" and keeps the input', async ({ nameB, expectedError }) => {
   const app = await renderApp({ settings: null });
 
-  await submitNames('Sam', nameB);
+  await submitSetup('Sam', nameB);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
   expect(screen.getByLabelText('Parent B')).toHaveDisplayValue(nameB, { normalizer: String });
@@ -54,14 +48,14 @@ test.each([
 test('a name error is announced with its field', async () => {
   await renderApp({ settings: null });
 
-  await submitNames('', 'Alex');
+  await submitSetup('', 'Alex');
 
   expect(listAnnouncements()).toEqual(['Parent A: Enter a name']);
 });
 
 test('a name error disappears when the name is corrected', async () => {
   await renderApp({ settings: null });
-  await submitNames('Sam', 'Sam');
+  await submitSetup('Sam', 'Sam');
 
   await fillField('Parent B', 'Alex');
 
@@ -92,7 +86,7 @@ test('a failed write shows the message and keeps the names', async () => {
   const app = await renderApp({ settings: null });
   app.storage.main.failsWrites = true;
 
-  await submitNames('Sam', 'Alex');
+  await submitSetup('Sam', 'Alex');
 
   expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save — try again");
   expect(screen.getByLabelText('Parent A')).toHaveDisplayValue('Sam');

@@ -21,6 +21,12 @@ export function buildSession({ parent = 'A', start, end = null, id = generateSeq
   return { id, parent, startAt, endAt, createdAt: startAt, updatedAt: endAt ?? startAt };
 }
 
+/** The hours count back from NOW_MS. With `endHoursAgo` null, the session is running. */
+export function buildSessionHoursAgo(startHoursAgo, endHoursAgo, parent = 'A') {
+  const end = endHoursAgo === null ? null : subtractHours(endHoursAgo);
+  return buildSession({ parent, start: subtractHours(startHoursAgo), end });
+}
+
 export function buildSettings(overrides = {}) {
   return {
     ...DEFAULT_SETTINGS,

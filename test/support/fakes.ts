@@ -1,7 +1,7 @@
 import { createInMemoryStore } from '../../dev/createInMemoryStore';
 import { buildSettings, generateSequentialId, NOW_MS } from './factories';
 
-export function createFakeClock(initialMs = NOW_MS) {
+function createFakeClock(initialMs = NOW_MS) {
   let nowMs = initialMs;
   const timeouts = new Set();
 
@@ -10,7 +10,7 @@ export function createFakeClock(initialMs = NOW_MS) {
     return dueTimeouts.sort((first, second) => first.remainingMs - second.remainingMs)[0];
   }
 
-  function elapse(durationMs) {
+  function advanceTime(durationMs) {
     nowMs += durationMs;
     for (const timeout of timeouts) timeout.remainingMs -= durationMs;
   }
@@ -27,16 +27,16 @@ export function createFakeClock(initialMs = NOW_MS) {
     setNowMs(instantMs) {
       nowMs = instantMs;
     },
-    /** Lets `durationMs` elapse and fires the timeouts that fall due, in order. */
+    /** Advances the clock by `durationMs` and fires each timeout that expires, in order. */
     advanceBy(durationMs) {
       let remainingMs = durationMs;
       for (let due = findDueTimeout(remainingMs); due; due = findDueTimeout(remainingMs)) {
         remainingMs -= due.remainingMs;
-        elapse(due.remainingMs);
+        advanceTime(due.remainingMs);
         timeouts.delete(due);
         due.callback();
       }
-      elapse(remainingMs);
+      advanceTime(remainingMs);
     },
   };
 }

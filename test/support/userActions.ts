@@ -27,6 +27,12 @@ export function fillField(label, text) {
   return userEvent.paste(screen.getByLabelText(label), text);
 }
 
+export async function submitSetup(nameA, nameB) {
+  await fillField('Parent A', nameA);
+  await fillField('Parent B', nameB);
+  await pressButton('Start');
+}
+
 /** `field` is "Fell asleep" or "Woke up"; `mode` is "date" or "time". */
 export function openPicker(field, mode) {
   return pressButton(new RegExp(`^${field} ${mode}, `));

@@ -13,11 +13,11 @@ import { createWidgetPublisher as createAndroidPublisher } from '../../src/adapt
 import { createWidgetPublisher as createIosPublisher } from '../../src/adapters/createWidgetPublisher.ios';
 import { calculateFigures } from '../../src/domain/calculateFigures';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { createAppStore } from '../../src/state/createAppStore';
 import { startWidgetSync } from '../../src/state/startWidgetSync';
 import { PALETTES } from '../../src/ui/theme/palettes';
 import { androidWidget } from '../../src/widget/androidWidget';
 import { iosWidget } from '../../src/widget/iosWidget';
+import { createTestStore } from '../support/createTestStore';
 import {
   buildSession,
   buildSettings,
@@ -28,7 +28,6 @@ import {
   subtractHours,
   subtractMinutes,
 } from '../support/factories';
-import { createFakeDependencies } from '../support/fakes';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
 import { sessionLogArbitrary } from './sessionLogArbitrary';
 import {
@@ -81,10 +80,9 @@ function publishState(options) {
 }
 
 function launchApp(options) {
-  const dependencies = createFakeDependencies({ ...options, widgetPublisher });
-  const store = createAppStore(dependencies);
-  startWidgetSync(store, dependencies);
-  return { ...dependencies, store };
+  const testStore = createTestStore({ ...options, widgetPublisher });
+  startWidgetSync(testStore.store, testStore);
+  return testStore;
 }
 
 /** Renders the published data as the system does at `nowMs`. */
@@ -173,7 +171,7 @@ describe.each(VARIANTS)('$name', (variant) => {
     expect(collectTexts(renderWidget(variant))).toEqual(SETUP_PROMPT);
   });
 
-  test('acceptance check 9: shows Alex asleep, with the debts of Totals', () => {
+  test('shows Alex asleep after a start, with the debts of Totals', () => {
     const sessions = [
       buildSession({ parent: 'A', start: subtractHours(8), end: subtractHours(3) }),
       buildSession({ parent: 'B', start: subtractHours(12), end: subtractHours(11) }),

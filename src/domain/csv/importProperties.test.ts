@@ -18,7 +18,7 @@ const OPTIONS = { seed: 4, numRuns: 300 };
 const NAMES = { A: 'Sam', B: 'Alex' };
 
 /** Sessions within `spanMs` that may overlap. A short span gives many near-coincident boundaries. */
-function generateSessions(spanMs) {
+function createSessionsArbitrary(spanMs) {
   const session = fc
     .record({
       parent: fc.constantFrom('A', 'B'),
@@ -32,8 +32,10 @@ function generateSessions(spanMs) {
   return fc.array(session, { minLength: 1, maxLength: 20, size: 'max' });
 }
 
-const denseSessions = generateSessions(10 * MINUTE_MS);
-const storedLog = fc.oneof(denseSessions, generateSessions(48 * HOUR_MS)).map(selectValidSessions);
+const denseSessions = createSessionsArbitrary(10 * MINUTE_MS);
+const storedLog = fc
+  .oneof(denseSessions, createSessionsArbitrary(48 * HOUR_MS))
+  .map(selectValidSessions);
 const name = fc
   .oneof(fc.string({ unit: 'grapheme', maxLength: 5 }), fc.string({ maxLength: 5 }))
   .filter((text) => !text.includes('\uFFFD'));

@@ -8,7 +8,7 @@ const TIME_PATTERN = /^(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(?:([ap])
 const UTC_PATTERN = /^(?:z|utc|gmt)$/;
 const OFFSET_PATTERN = /^(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d)$/;
 
-export interface WallTime {
+interface WallTime {
   timeOfDayMs: number;
   /** Positive east of UTC. Null for local time. */
   offsetMs: number | null;

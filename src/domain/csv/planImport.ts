@@ -93,7 +93,7 @@ export function planImport(
     accepted: createRangeIndex([]),
   }));
 
-  function addIfFree(row: AssignedRow): void {
+  function planRowByOverlap(row: AssignedRow): void {
     const { parent, rowNumber } = row;
     const fit = fitRange(getOccupiedRange(row), (range) =>
       findEarliestOverlap(indexes[parent], range),
@@ -114,7 +114,7 @@ export function planImport(
     if (storedKeys.has(getMinuteKey(row))) plan.presentCount += 1;
     else if (timeError) rejectedRows.push(timeError);
     else if (isExpired(row, nowMs)) plan.expiredCount += 1;
-    else addIfFree(row);
+    else planRowByOverlap(row);
   }
   rejectedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   return plan;
