@@ -11,16 +11,16 @@ function createStorage(scenario: Scenario, theme: ThemeName, nowMs: number): Sto
   const settings = { ...DEFAULT_SETTINGS, ...(isSetUp && SAMPLE_SETTINGS), ...scenario.settings };
   const records =
     scenario.createRecords?.(nowMs) ?? createSampleSessions(isSetUp ? WEEK_ROWS : [], nowMs);
-  const filled = createInMemoryStore({
+  const populatedStore = createInMemoryStore({
     settings: JSON.stringify({ ...settings, theme }),
     sessions: JSON.stringify(records),
   });
-  filled.failsReads = scenario.failure === 'read';
-  filled.failsWrites = scenario.failure === 'write';
-  const empty = createInMemoryStore();
+  populatedStore.failsReads = scenario.failure === 'read';
+  populatedStore.failsWrites = scenario.failure === 'write';
+  const emptyStore = createInMemoryStore();
   return scenario.failure === 'lostMainInstance'
-    ? { main: empty, backup: filled }
-    : { main: filled, backup: empty };
+    ? { main: emptyStore, backup: populatedStore }
+    : { main: populatedStore, backup: emptyStore };
 }
 
 function throwRenderError(): never {

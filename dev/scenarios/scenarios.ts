@@ -10,7 +10,7 @@ import {
 } from './sampleSessions';
 import type { Scenario, Step } from './scenario';
 
-function storeRows(...rows: SampleRow[]): Scenario {
+function createRowsScenario(...rows: SampleRow[]): Scenario {
   return { createRecords: (nowMs) => createSampleSessions(rows, nowMs) };
 }
 
@@ -40,9 +40,9 @@ function findClockChangeMs(): number {
 }
 
 const FRESH_INSTALL: Scenario = { settings: null };
-const NO_SLEEP = storeRows();
+const NO_SLEEP = createRowsScenario();
 const OVER_TARGET: Scenario = { settings: { targetMinutes: 240 } };
-const OVER_16_HOURS = storeRows(...ENDED_ROWS.filter(([parent]) => parent === 'B'), [
+const OVER_16_HOURS = createRowsScenario(...ENDED_ROWS.filter(([parent]) => parent === 'B'), [
   'A',
   -1,
   '10:07',
@@ -73,26 +73,34 @@ export const SCENARIOS: Record<string, Scenario> = {
   'setup-target-maximum': { ...FRESH_INSTALL, steps: Array(6).fill({ tap: 'Increase target' }) },
 
   'now-first-run': NO_SLEEP,
-  'now-both-awake': storeRows(...ENDED_ROWS, ['A', 0, '01:30', 70]),
+  'now-both-awake': createRowsScenario(...ENDED_ROWS, ['A', 0, '01:30', 70]),
   'now-one-asleep': {},
-  'now-both-asleep': storeRows(...WEEK_ROWS, ['B', 0, '02:47', null]),
-  'now-even': storeRows(...WEEK_ROWS, ['A', -1, '08:00', 170]),
+  'now-both-asleep': createRowsScenario(...WEEK_ROWS, ['B', 0, '02:47', null]),
+  'now-even': createRowsScenario(...WEEK_ROWS, ['A', -1, '08:00', 170]),
   'now-over-target': OVER_TARGET,
   'now-over-16-hours': OVER_16_HOURS,
-  'now-awake-over-24-hours': storeRows(RUNNING_ROW, ['B', -2, '20:00', 200]),
+  'now-both-over-16-hours': createRowsScenario(['A', -1, '10:07', null], ['B', -1, '08:30', null]),
+  'now-awake-over-24-hours': createRowsScenario(RUNNING_ROW, ['B', -2, '20:00', 200]),
   'now-undo': { steps: tapEach('Adjust Sam', '−15 min') },
   'now-save-failed': { failure: 'write', steps: tapEach('Alex, awake') },
   'now-clock-set-back': {
-    ...storeRows(...WEEK_ROWS, ['B', 0, '02:30', 90]),
+    ...createRowsScenario(...WEEK_ROWS, ['B', 0, '02:30', 90]),
     steps: tapEach('Alex, awake'),
   },
-  'now-12-hour-clock': { ...TWELVE_HOUR, ...storeRows(RUNNING_ROW, ['B', -1, '20:00', 280]) },
+  'now-12-hour-clock': {
+    ...TWELVE_HOUR,
+    ...createRowsScenario(RUNNING_ROW, ['B', -1, '20:00', 280]),
+  },
   'now-long-names': LONG_NAMES,
+  'now-right-to-left-names': {
+    settings: { parentAName: 'ليلى', parentBName: 'نور' },
+    steps: tapEach('Adjust', '−15 min'),
+  },
 
   'adjust-asleep': { steps: tapEach('Adjust Sam') },
   'adjust-awake': { steps: tapEach('Adjust Alex') },
   'adjust-disabled-choices': {
-    ...storeRows(...ENDED_ROWS, ['A', 0, '01:30', 80], ['A', 0, '03:02', null]),
+    ...createRowsScenario(...ENDED_ROWS, ['A', 0, '01:30', 80], ['A', 0, '03:02', null]),
     steps: tapEach('Adjust Sam'),
   },
 
@@ -103,17 +111,26 @@ export const SCENARIOS: Record<string, Scenario> = {
 
   'timeline-empty': { ...NO_SLEEP, steps: tapEach('Timeline') },
   'timeline-full-week': { steps: tapEach('Timeline') },
-  'timeline-running': { ...storeRows(['A', -1, '22:10', null]), steps: tapEach('Timeline') },
-  'timeline-across-midnight': { ...storeRows(['B', -1, '22:30', 110]), steps: tapEach('Timeline') },
-  'timeline-2-minute-bar': { ...storeRows(['A', 0, '02:20', 2]), steps: tapEach('Timeline') },
+  'timeline-running': {
+    ...createRowsScenario(['A', -1, '22:10', null]),
+    steps: tapEach('Timeline'),
+  },
+  'timeline-across-midnight': {
+    ...createRowsScenario(['B', -1, '22:30', 110]),
+    steps: tapEach('Timeline'),
+  },
+  'timeline-2-minute-bar': {
+    ...createRowsScenario(['A', 0, '02:20', 2]),
+    steps: tapEach('Timeline'),
+  },
   'timeline-daylight-saving': {
-    ...storeRows(['A', -1, '23:00', 360], ['B', -1, '19:30', 150]),
+    ...createRowsScenario(['A', -1, '23:00', 360], ['B', -1, '19:30', 150]),
     nowMs: findClockChangeMs(),
     steps: tapEach('Timeline'),
   },
   'timeline-12-hour-clock': {
     ...TWELVE_HOUR,
-    ...storeRows(...ENDED_ROWS, ['A', 0, '10:30', 100]),
+    ...createRowsScenario(...ENDED_ROWS, ['A', 0, '10:30', 100]),
     nowMs: SAMPLE_NOW_MS + 9.5 * HOUR_MS,
     steps: tapEach('Timeline'),
   },
@@ -133,7 +150,10 @@ export const SCENARIOS: Record<string, Scenario> = {
     steps: [...EDIT_ENDED, ...pickValue('Fell asleep time', 'Time', '22:00')],
   },
   'edit-end-in-future': { steps: [...EDIT_ENDED, ...pickValue('Woke up time', 'Time', '04:00')] },
-  'edit-start-in-future': { ...storeRows(['A', 0, '04:00', null]), steps: tapEach('Sam, asleep') },
+  'edit-start-in-future': {
+    ...createRowsScenario(['A', 0, '04:00', null]),
+    steps: tapEach('Sam, asleep'),
+  },
   'edit-too-long': { ...OVER_16_HOURS, steps: tapEach('Still asleep?') },
   'edit-save-failed': { failure: 'write', steps: [...EDIT_ENDED, { tap: 'Save' }] },
   'edit-delete-confirmation': { steps: [...EDIT_ENDED, { tap: 'Delete' }] },

@@ -1,11 +1,6 @@
 import { buildJanuaryDraft, parseJanuaryInstant } from '../../test/support/buildJanuaryDraft';
 import { NOW_MS } from '../../test/support/factories';
-import {
-  applyPickedDay,
-  applyPickedEndTime,
-  applyPickedStartTime,
-  moveDraftStart,
-} from './applyPickedTime';
+import { applyPickedDay, applyPickedEndTime, applyPickedStartTime } from './applyPickedTime';
 
 describe('applyPickedDay', () => {
   const instantMs = parseJanuaryInstant('09T22:30:11.500');
@@ -64,26 +59,5 @@ describe('applyPickedEndTime', () => {
     expect(
       applyPickedEndTime(buildJanuaryDraft(start, '10T00:20'), { hours: 0, minutes: 20 }),
     ).toBe(parseJanuaryInstant(expectedEnd));
-  });
-});
-
-describe('moveDraftStart at 03:12', () => {
-  test.each([
-    ['moves back to 23:00 of the previous day', '10T02:12', '10T03:12', 23, 0, '09T23:00'],
-    ['moves forward past midnight', '09T23:30', '10T03:12', 0, 5, '10T00:05'],
-    ['moves a running draft forward past midnight', '09T23:30', null, 0, 5, '10T00:05'],
-    ['stays on a picked earlier day', '07T02:12', '10T03:12', 1, 0, '07T01:00'],
-    ['keeps an unchanged time', '09T23:30:41.007', '10T00:20:05', 23, 30, '09T23:30:41.007'],
-  ])('%s and keeps the end', (_, start, end, hours, minutes, expectedStart) => {
-    expect(moveDraftStart(buildJanuaryDraft(start, end), { hours, minutes }, NOW_MS)).toEqual(
-      buildJanuaryDraft(expectedStart, end),
-    );
-  });
-
-  test('moves an end in the future to its first occurrence after the new start', () => {
-    const draft = buildJanuaryDraft('10T02:12', '10T23:30');
-    expect(moveDraftStart(draft, { hours: 22, minutes: 0 }, NOW_MS)).toEqual(
-      buildJanuaryDraft('09T22:00', '09T23:30'),
-    );
   });
 });

@@ -21,12 +21,12 @@ function hasTimeOfDay(instantMs: number, time: TimeOfDay): boolean {
 }
 
 /** Returns the first occurrence of `time` on the local day of `dayMs`. */
-function setTimeOfDay(dayMs: number, { hours, minutes }: TimeOfDay): number {
+export function setTimeOfDay(dayMs: number, { hours, minutes }: TimeOfDay): number {
   return new Date(dayMs).setHours(hours, minutes, 0, 0);
 }
 
 /** Returns each occurrence of `time` on the local day of `dayMs`: two in a repeated hour. */
-function listOccurrences(dayMs: number, time: TimeOfDay): number[] {
+export function listOccurrences(dayMs: number, time: TimeOfDay): number[] {
   const firstMs = setTimeOfDay(dayMs, time);
   const shiftMinutes =
     new Date(getDayStartMs(dayMs, 1)).getTimezoneOffset() - new Date(firstMs).getTimezoneOffset();
@@ -55,21 +55,4 @@ export function applyPickedEndTime({ startMs, endMs }: SessionDraft, time: TimeO
     listOccurrences(startMs, time).find((occurrenceMs) => occurrenceMs > startMs) ??
     setTimeOfDay(getDayStartMs(startMs, 1), time);
   return isUnchanged && isInSameMinute(endMs, pickedMs) ? endMs : pickedMs;
-}
-
-/**
- * Returns `draft` with `time` as its start time. A start that is moved forward past midnight
- * changes day, and an end in the future takes its first occurrence after the new start.
- */
-export function moveDraftStart(draft: SessionDraft, time: TimeOfDay, nowMs: number): SessionDraft {
-  const { endMs } = draft;
-  const elapsedEndMs = Math.min(endMs ?? nowMs, nowMs);
-  const pickedMs = applyPickedStartTime(draft.startMs, time, nowMs);
-  const nextDayMs = setTimeOfDay(getDayStartMs(pickedMs, 1), time);
-  // After an earlier day is picked, the duration is invalid, and the start must stay on that day.
-  const crossesMidnight =
-    nextDayMs < elapsedEndMs && validateDuration(draft.startMs, elapsedEndMs) === null;
-  const movedDraft = { ...draft, startMs: crossesMidnight ? nextDayMs : pickedMs };
-  if (endMs === null || endMs <= nowMs) return movedDraft;
-  return { ...movedDraft, endMs: applyPickedEndTime(movedDraft, getTimeOfDay(endMs)) };
 }

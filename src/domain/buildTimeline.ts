@@ -3,7 +3,8 @@ import { toDraft, type Parent, type SleepSession } from './session';
 import { compareByStart, selectSessionsSince } from './sessionList';
 import { clipRange, createWindow, DAY_MS, MINUTE_MS, type TimeRange } from './timeRange';
 
-export const TIMELINE_MS = 7 * DAY_MS;
+export const TIMELINE_DAYS = 7;
+export const TIMELINE_MS = TIMELINE_DAYS * DAY_MS;
 
 // Every daylight-saving shift in use is a multiple of 30 minutes.
 const HOUR_MARK_SEARCH_STEP_MS = 30 * MINUTE_MS;

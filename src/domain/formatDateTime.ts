@@ -16,6 +16,8 @@ export interface DateTimeFormatter {
   formatHour: FormatInstant;
   /** "Sun 10 Jan" */
   formatDate: FormatInstant;
+  /** "Sun, 10 Jan 2027" */
+  formatDateWithYear: FormatInstant;
   /** "Sun 10" */
   formatShortDate: FormatInstant;
   /** "Sun" */
@@ -23,6 +25,8 @@ export interface DateTimeFormatter {
   /** "Sunday 10 January" */
   formatSpokenDate: FormatInstant;
 }
+
+const DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 // Intl.DateTimeFormat is slow to construct, so each instance is created on first use.
 function createDateFormat(languageTag: string, options: Intl.DateTimeFormatOptions): FormatInstant {
@@ -41,7 +45,8 @@ export function createDateTimeFormatter({
   return {
     formatTime: (instantMs) => lightFormat(instantMs, uses24HourClock ? 'HH:mm' : 'h:mm a'),
     formatHour: (instantMs) => lightFormat(instantMs, uses24HourClock ? 'HH:mm' : 'h a'),
-    formatDate: createDateFormat(languageTag, { weekday: 'short', day: 'numeric', month: 'short' }),
+    formatDate: createDateFormat(languageTag, DATE_OPTIONS),
+    formatDateWithYear: createDateFormat(languageTag, { ...DATE_OPTIONS, year: 'numeric' }),
     formatShortDate: (instantMs) => `${formatWeekday(instantMs)} ${lightFormat(instantMs, 'd')}`,
     formatWeekday,
     formatSpokenDate: createDateFormat(languageTag, {

@@ -25,6 +25,7 @@ describe('validateNames', () => {
     ['Arabic script', 'ليلى', null],
     ['no character', '', 'empty'],
     ['whitespace only', ' \t\u00a0', 'empty'],
+    ['a zero-width space only', '\u200b', 'empty'],
     ['21 characters', 'x'.repeat(21), 'tooLong'],
     ['21 emoji', '😴'.repeat(21), 'tooLong'],
   ])('for a name of %s', (_, name, expectedError) => {

@@ -9,6 +9,9 @@ export const MAX_TARGET_MINUTES = 600;
 export const TARGET_STEP_MINUTES = 30;
 export const THEME_NAMES = ['warmDark', 'warmLight'] as const;
 
+/** Excludes whitespace, and zero-width and directional formatting characters. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
+
 export type ThemeName = (typeof THEME_NAMES)[number];
 export type ParentNames = Record<Parent, string>;
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
@@ -51,9 +54,8 @@ export function normalizeName(name: string): string {
 }
 
 function validateNameLength(name: string): NameError | null {
-  const codePointCount = [...name.trim()].length;
-  if (codePointCount === 0) return 'empty';
-  return codePointCount > MAX_NAME_LENGTH ? 'tooLong' : null;
+  if (!VISIBLE_CHARACTER_PATTERN.test(name)) return 'empty';
+  return [...name.trim()].length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
 /** Equal names are reported once, on `editedParent`. */

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildSession,
+  buildSettings,
   HOUR_MS,
   MINUTE_MS,
   NOW_MS,
@@ -127,6 +128,23 @@ describe('start and stop', () => {
     await pressStop('Sam');
 
     expect(app.haptics.playTap).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failed stop plays no haptic', async () => {
+    const app = await renderApp({ sessions: [RUNNING_SESSION] });
+    app.storage.main.failsWrites = true;
+
+    await pressStop('Sam');
+
+    expect(app.haptics.playTap).not.toHaveBeenCalled();
+  });
+
+  test('the notice isolates a right-to-left name from the time', async () => {
+    await renderApp({ settings: buildSettings({ parentAName: 'ليلى' }) });
+
+    await pressStart('\u2068ليلى\u2069');
+
+    expect(screen.getByText('\u2068ليلى\u2069 fell asleep at 03:12')).toBeOnTheScreen();
   });
 
   test('a failed start shows the message and leaves the parent awake', async () => {

@@ -89,6 +89,14 @@ describe('add mode', () => {
 });
 
 describe('times', () => {
+  test('a date in another year shows the year', async () => {
+    await renderApp({ sessions: [buildSession({ start: '2028-01-10T01:30Z' })] });
+
+    await pressButton(/^Sam, asleep/);
+
+    expect(getButton(/^Fell asleep date, .*10 Jan 2028$/)).toBeOnTheScreen();
+  });
+
   test('Save without a change keeps both stored instants', async () => {
     const app = await openEditMode();
 

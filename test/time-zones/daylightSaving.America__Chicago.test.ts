@@ -5,6 +5,7 @@ import {
   applyPickedStartTime,
 } from '../../src/domain/applyPickedTime';
 import { calculateDailyTotals } from '../../src/domain/calendarDays';
+import { keepStoredOccurrence } from '../../src/domain/moveDraftStart';
 import { describeTimelineDays, listFullHours } from '../support/describeTimelineDays';
 import { buildSession, MINUTE_MS } from '../support/factories';
 
@@ -45,6 +46,20 @@ test('an unchanged start stays in the second occurrence', () => {
     SECOND_OCCURRENCE_MS,
   );
 });
+
+test.each([
+  ['2026-11-01T01:30-06:00', '2026-11-01T01:40-06:00', '2026-11-01T01:20-06:00'],
+  ['2026-11-01T01:30-05:00', '2026-11-01T01:40-06:00', '2026-11-01T01:20-05:00'],
+  ['2026-11-01T01:05-06:00', '2026-11-01T01:10-06:00', '2026-11-01T01:20-05:00'],
+])(
+  'for a stored start of %s at %s, a picked start of 01:20 is %s',
+  (storedStart, now, expectedStart) => {
+    const draft = buildDraft('2026-11-01T01:20-05:00');
+    expect(keepStoredOccurrence(draft, Date.parse(storedStart), Date.parse(now)).startMs).toBe(
+      Date.parse(expectedStart),
+    );
+  },
+);
 
 test('an unchanged day keeps the second occurrence', () => {
   expect(applyPickedDay(SECOND_OCCURRENCE_MS, MORNING_MS)).toBe(SECOND_OCCURRENCE_MS);

@@ -6,7 +6,7 @@ const OTHER_PARENT: Record<Parent, Parent> = { A: 'B', B: 'A' };
 
 export interface Assignment {
   /** The name in the file. May be empty. */
-  fileName: string;
+  nameInFile: string;
   parent: Parent;
   rowCount: number;
 }
@@ -24,7 +24,7 @@ function countAssignments(rows: AssignedRow[]): Assignment[] {
   const assignments = new Map<string, Assignment>();
   for (const { parent, name } of rows) {
     const key = `${parent}:${normalizeName(name)}`;
-    const assignment = assignments.get(key) ?? { fileName: name, parent, rowCount: 0 };
+    const assignment = assignments.get(key) ?? { nameInFile: name, parent, rowCount: 0 };
     assignment.rowCount += 1;
     assignments.set(key, assignment);
   }

@@ -61,8 +61,8 @@ describe('parents', () => {
 
   test('assignments count the rows of each name, parent A first', () => {
     expect(planParentCells(['A,Alex', 'A,alex', 'B,Jo']).assignments).toEqual([
-      { fileName: 'Jo', parent: 'A', rowCount: 1 },
-      { fileName: 'Alex', parent: 'B', rowCount: 2 },
+      { nameInFile: 'Jo', parent: 'A', rowCount: 1 },
+      { nameInFile: 'Alex', parent: 'B', rowCount: 2 },
     ]);
   });
 

@@ -24,6 +24,7 @@ interface ButtonProps {
   /** Puts the icon above a small label. */
   isStacked?: boolean;
   isDisabled?: boolean;
+  guardsDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -51,6 +52,7 @@ export function Button({
   isStacked = false,
   textVariant = isStacked ? 'label' : 'button',
   isDisabled = false,
+  guardsDoubleTap,
   style,
 }: ButtonProps): ReactElement {
   const palette = useTheme();
@@ -59,6 +61,7 @@ export function Button({
     <Touchable
       aria-label={spokenLabel}
       disabled={isDisabled}
+      guardsDoubleTap={guardsDoubleTap}
       onPress={onPress}
       style={[
         isStacked ? styles.stacked : styles.inline,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { preventLineBreaks } from '../preventLineBreaks';
 import type { TextVariant } from '../theme/typography';
 import { Text } from './Text';
 
-const NO_BREAK_SPACE = '\u00A0';
 const DAY_PERIOD_PATTERN = /\s[AP]M$/;
 
 interface FigureProps {
@@ -14,7 +14,7 @@ interface FigureProps {
 
 /** A large number that never wraps. "AM" and "PM" are set smaller. */
 export function Figure({ value, variant = 'display' }: FigureProps): ReactElement {
-  const text = value.replaceAll(' ', NO_BREAK_SPACE);
+  const text = preventLineBreaks(value);
   const dayPeriod = DAY_PERIOD_PATTERN.exec(text)?.[0];
   return (
     <Text variant={variant}>

@@ -30,8 +30,8 @@ export function PickerSheet({ title, onDone, onCancel, children }: PickerSheetPr
           </Text>
           {children}
           <Row>
-            <Button label="Cancel" variant="outline" onPress={onCancel} />
-            <Button label="Done" variant="primary" onPress={onDone} />
+            <Button label="Cancel" variant="outline" guardsDoubleTap onPress={onCancel} />
+            <Button label="Done" variant="primary" guardsDoubleTap onPress={onDone} />
           </Row>
         </SheetContent>
       </BottomPanel>

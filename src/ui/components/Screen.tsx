@@ -8,14 +8,14 @@ import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { ScrollArea } from './ScrollArea';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   children: ReactNode;
   /** Docked below the scroll area, and above the keyboard. */
   footer?: ReactElement;
 }
 
 /** Scrolling content inside the safe area and clear of the keyboard. */
-export function Screen({ children, footer }: ScreenProps): ReactElement {
+export function Screen({ children, footer }: ScreenLayoutProps): ReactElement {
   const palette = useTheme();
   const insets = useSafeAreaInsets();
   const { bottomPadding } = useLayout();

@@ -16,13 +16,17 @@ interface StatusMessageProps {
 }
 
 /** The centred content of an empty, finished or failed state. */
-export function StatusMessage({ title, paragraphs, icon: Icon }: StatusMessageProps): ReactElement {
+export function StatusMessage({
+  title,
+  paragraphs,
+  icon: Glyph,
+}: StatusMessageProps): ReactElement {
   const palette = useTheme();
   const { isNarrow } = useLayout();
   return (
     <View style={styles.message}>
-      {Icon ? (
-        <Icon size={68} strokeWidth={1.6} color={palette.accent} />
+      {Glyph ? (
+        <Glyph size={68} strokeWidth={1.6} color={palette.accent} />
       ) : (
         <CrescentMark size={76} />
       )}
@@ -30,7 +34,7 @@ export function StatusMessage({ title, paragraphs, icon: Icon }: StatusMessagePr
         role="heading"
         variant="heading"
         isCentered
-        style={[styles.title, !isNarrow && styles.balanced]}
+        style={[styles.title, !isNarrow && styles.paddedTitle]}
       >
         {title}
       </Text>
@@ -52,6 +56,6 @@ const styles = StyleSheet.create({
     padding: SPACING.screen,
   },
   title: { marginTop: 4, maxWidth: '100%' },
-  balanced: { paddingHorizontal: 20 },
+  paddedTitle: { paddingHorizontal: 30 },
   paragraph: { maxWidth: '100%' },
 });

@@ -1,8 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { mapParents } from '../../domain/session';
 import { getParentNames, type ParentNames } from '../../domain/settings';
 import { useAppState } from '../AppContext';
+import { isolateName } from '../isolateName';
 
+/** Returns the names for display. They can differ from the stored ones by control characters. */
 export function useParentNames(): ParentNames {
-  return useAppState(useShallow((state) => getParentNames(state.settings)));
+  const names = useAppState(useShallow((state) => getParentNames(state.settings)));
+  return mapParents((parent) => isolateName(names[parent]));
 }

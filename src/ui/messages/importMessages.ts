@@ -1,4 +1,4 @@
-import { MAX_FILE_MEGABYTES } from '../../domain/csv/csvFormat';
+import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/csv/csvFormat';
 import type { ImportError, RejectedRow, RowError } from '../../domain/csv/importTypes';
 import { MAX_SESSION_MS } from '../../domain/session';
 import { HOUR_MS } from '../../domain/timeRange';
@@ -20,7 +20,7 @@ export function getImportErrorMessage(error: ImportError): string {
     case 'tooLarge':
       return `This file is over ${MAX_FILE_MEGABYTES} MB, too big for a sleep log. Choose a file exported from this app.`;
     case 'tooManyRows':
-      return 'This file has more than 20,000 rows. Remove the oldest ones and try again.';
+      return `This file has more than ${new Intl.NumberFormat('en').format(MAX_ROW_COUNT)} rows. Remove the oldest ones and try again.`;
     case 'empty':
       return 'This file is empty. Export the log again and choose the new file.';
     case 'notText':

@@ -1,16 +1,22 @@
 import type { DailyTotal } from '../../domain/calendarDays';
 import type { DateTimeFormatter } from '../../domain/formatDateTime';
 import { formatSpokenDuration } from '../../domain/formatDuration';
-import { PARENTS, toDraft, type SessionDraft, type SleepSession } from '../../domain/session';
+import {
+  MAX_SESSION_MS,
+  PARENTS,
+  toDraft,
+  type SessionDraft,
+  type SleepSession,
+} from '../../domain/session';
 import type { ParentNames } from '../../domain/settings';
-import { DAY_MS } from '../../domain/timeRange';
+import { DAY_MS, HOUR_MS } from '../../domain/timeRange';
 import type { SessionError } from '../../domain/validateSession';
 
 export const SESSION_ERROR_MESSAGES: Record<SessionError['kind'], string> = {
   startInFuture: "The start can't be in the future",
   endInFuture: "The wake time can't be in the future",
   endNotAfterStart: 'The wake time must be after the start',
-  tooLong: "A sleep can't be longer than 16 hours",
+  tooLong: `A sleep can't be longer than ${MAX_SESSION_MS / HOUR_MS} hours`,
   overlap: 'Overlaps another sleep for this parent',
 };
 

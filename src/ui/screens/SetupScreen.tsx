@@ -45,7 +45,7 @@ export function SetupScreen(): ReactElement {
         </>
       }
     >
-      <View style={[styles.introduction, !isShortScreen && styles.spacious]}>
+      <View style={[styles.introduction, !isShortScreen && styles.tallIntroduction]}>
         <CrescentMark size={isShortScreen ? 48 : 68} />
         <Text role="heading" variant="title">
           {"Who's sharing\nthe nights?"}
@@ -73,5 +73,5 @@ export function SetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.small, paddingHorizontal: 6, paddingBottom: 4 },
-  spacious: { gap: SPACING.gap, paddingTop: 28, paddingBottom: SPACING.gap },
+  tallIntroduction: { gap: SPACING.gap, paddingTop: 28, paddingBottom: SPACING.gap },
 });

@@ -49,7 +49,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
   const otherSessions = removeSession(sessions, session.id);
   const adjustableMs = getAdjustableMs(toDraft(session));
   const date = formatDateIfDistant(adjustableMs, nowMs, formatter);
-  const event = `${session.endAt === null ? 'fell asleep' : 'woke up'}${date ? ` on ${date}` : ''} at`;
+  const eventText = `${session.endAt === null ? 'fell asleep' : 'woke up'}${date ? ` on ${date}` : ''} at`;
   const time = formatter.formatTime(adjustableMs);
 
   function applyAdjustment(adjustment: Adjustment): void {
@@ -71,6 +71,7 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
             null
           }
           textVariant={isNarrow ? 'bodyStrong' : 'button'}
+          guardsDoubleTap
           onPress={() => applyAdjustment(adjustment)}
           style={[styles.choice, { backgroundColor }]}
         />
@@ -81,9 +82,9 @@ export function AdjustSheet({ navigation, route }: ScreenProps<'Adjust'>): React
   return (
     <sheetPresentation.Container>
       <SheetContent needsBottomInset={!sheetPresentation.addsBottomInset}>
-        <SpokenGroup label={`${name} ${event} ${time}`} style={styles.summary}>
+        <SpokenGroup label={`${name} ${eventText} ${time}`} style={styles.summary}>
           <Text variant="lead" isMuted>
-            <ParentName parent={parent} variant="button" /> {event}
+            <ParentName parent={parent} variant="button" /> {eventText}
           </Text>
           <Figure value={time} />
         </SpokenGroup>

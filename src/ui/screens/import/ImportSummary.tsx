@@ -10,6 +10,7 @@ import { ParentName } from '../../components/ParentName';
 import { Section } from '../../components/Section';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
+import { isolateName } from '../../isolateName';
 import { getRejectedRowMessage } from '../../messages/importMessages';
 import { SPACING } from '../../theme/metrics';
 
@@ -49,9 +50,9 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
       </SpokenGroup>
       <PagedList
         label="Whose sleep"
-        items={plan.assignments.map(({ fileName, parent, rowCount }) => (
-          <Text key={`${parent}:${fileName}`}>
-            {`${formatCount(rowCount, 'row')} for ${fileName ? `"${fileName}"` : `parent ${parent}`} ${rowCount === 1 ? 'goes' : 'go'} to `}
+        items={plan.assignments.map(({ nameInFile, parent, rowCount }) => (
+          <Text key={`${parent}:${nameInFile}`}>
+            {`${formatCount(rowCount, 'row')} for ${nameInFile ? `"${isolateName(nameInFile)}"` : `parent ${parent}`} ${rowCount === 1 ? 'goes' : 'go'} to `}
             <ParentName parent={parent} variant="bodyStrong" />
           </Text>
         ))}

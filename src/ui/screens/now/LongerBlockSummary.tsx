@@ -7,13 +7,13 @@ import { PARENTS } from '../../../domain/session';
 import { ParentName } from '../../components/ParentName';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { useParentNames } from '../../hooks/useParentNames';
-
-// Longer debts start on a line of their own, so that a line break does not split a figure.
-const MAX_ONE_LINE_BASIS_LENGTH = 36;
+import { preventLineBreaks } from '../../preventLineBreaks';
 
 export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): ReactElement {
   const names = useParentNames();
+  const { isSingleColumn } = useLayout();
   const { longerBlock, parents } = figures;
   const suggestion = longerBlock === 'even' ? 'Even' : names[longerBlock];
 
@@ -21,8 +21,10 @@ export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): 
     return PARENTS.map((parent) => `${names[parent]} ${formatValue(parents[parent].debt48Min)}`);
   }
 
-  const basis = listDebts(formatDebt).join(' · ');
-  const basisSeparator = basis.length > MAX_ONE_LINE_BASIS_LENGTH ? '\n' : ' · ';
+  // At large text sizes, a name with its debt can be wider than the screen.
+  const basis = listDebts(formatDebt).map((debt) =>
+    isSingleColumn ? debt : preventLineBreaks(debt),
+  );
 
   return (
     <SpokenGroup
@@ -34,7 +36,7 @@ export function LongerBlockSummary({ figures }: { figures: HouseholdFigures }): 
         {longerBlock === 'even' ? suggestion : <ParentName parent={longerBlock} variant="button" />}
       </Text>
       <Text variant="caption" isMuted isCentered>
-        {`48 h debt${basisSeparator}${basis}`}
+        {['48 h debt', ...basis].join(' · ')}
       </Text>
     </SpokenGroup>
   );

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PARENTS, type Parent, type SleepSession } from '../../../domain/session';
-import { useActions, useDependencies } from '../../AppContext';
+import { useAppContext } from '../../AppContext';
 import { useFigures } from '../../hooks/useFigures';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../routes';
@@ -14,8 +14,7 @@ import { NowLinks } from './NowLinks';
 import { ParentTile } from './ParentTile';
 
 export function NowScreen({ navigation }: ScreenProps<'Now'>): ReactElement {
-  const { haptics } = useDependencies();
-  const { toggleSleep } = useActions();
+  const { store, dependencies } = useAppContext();
   const figures = useFigures();
   const insets = useSafeAreaInsets();
   const { bottomPadding, isShortScreen } = useLayout();
@@ -25,8 +24,10 @@ export function NowScreen({ navigation }: ScreenProps<'Now'>): ReactElement {
   }
 
   function toggleParent(parent: Parent): void {
-    const result = toggleSleep(parent);
-    if (result.kind !== 'ignored') haptics.playTap();
+    const previousSessions = store.getState().sessions;
+    const result = store.actions.toggleSleep(parent);
+    // The haptic confirms a saved change, so a failed or rejected tap has none.
+    if (store.getState().sessions !== previousSessions) dependencies.haptics.playTap();
     if (result.kind === 'stopRejected') editSession(result.session);
   }
 

@@ -55,6 +55,7 @@ export function ParentTile({
       style={[
         styles.tile,
         isShortScreen && styles.shortTile,
+        isShortScreen && needsFix && styles.shortTileWithBanner,
         isAsleep && { backgroundColor: colors.tint },
       ]}
     >
@@ -89,6 +90,7 @@ export function ParentTile({
           variant="outline"
           isStacked={!isSingleColumn}
           textVariant="label"
+          guardsDoubleTap
           onPress={onAdjust}
           style={[styles.adjust, isAsleep && { borderColor: colors.barFill }]}
         />
@@ -100,6 +102,7 @@ export function ParentTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: 6, paddingBottom: SPACING.card },
   shortTile: { gap: 4, paddingTop: 10, paddingBottom: SPACING.gap },
+  shortTileWithBanner: { paddingTop: 6, paddingBottom: 10 },
   actions: { gap: 10, marginTop: 4 },
   actionRow: { flexDirection: 'row' },
   toggle: { flexGrow: 1, flexShrink: 1 },

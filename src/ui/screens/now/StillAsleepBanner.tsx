@@ -16,6 +16,7 @@ export function StillAsleepBanner({ onPress }: { onPress(): void }): ReactElemen
   return (
     <Touchable
       aria-label={LABEL}
+      guardsDoubleTap
       onPress={onPress}
       style={[styles.banner, { borderColor: danger, backgroundColor: dangerTint }]}
     >

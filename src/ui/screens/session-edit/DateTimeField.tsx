@@ -1,6 +1,8 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppState } from '../../AppContext';
 import { Figure } from '../../components/Figure';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -21,7 +23,9 @@ export function DateTimeField({ label, valueMs, onPick }: DateTimeFieldProps): R
   const formatter = useFormatter();
   const { isSingleColumn } = useLayout();
   const boxStyle = [styles.box, { backgroundColor: palette.surface, borderColor: palette.border }];
-  const date = valueMs === null ? 'Not yet' : formatter.formatDate(valueMs);
+  const isInCurrentYear = useAppState((state) => isSameYear(valueMs ?? state.nowMs, state.nowMs));
+  const formatDate = isInCurrentYear ? formatter.formatDate : formatter.formatDateWithYear;
+  const date = valueMs === null ? 'Not yet' : formatDate(valueMs);
   const time = valueMs === null ? 'Set time' : formatter.formatTime(valueMs);
 
   return (

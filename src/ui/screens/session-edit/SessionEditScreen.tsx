@@ -71,7 +71,7 @@ export function SessionEditScreen({ navigation, route }: ScreenProps<'SessionEdi
           label: names[value],
           colors: palette.parents[value],
         }))}
-        textVariant={hasLongName ? 'bodyStrong' : 'button'}
+        textVariant={hasLongName ? 'label' : 'button'}
         selectedValue={draft.parent}
         onSelect={form.selectParent}
       />

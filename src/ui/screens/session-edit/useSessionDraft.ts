@@ -1,17 +1,21 @@
 import { useState } from 'react';
 
-import {
-  applyPickedDay,
-  applyPickedEndTime,
-  getTimeOfDay,
-  moveDraftStart,
-} from '../../../domain/applyPickedTime';
+import { applyPickedDay, applyPickedEndTime, getTimeOfDay } from '../../../domain/applyPickedTime';
 import { createDefaultDraft } from '../../../domain/createDefaultDraft';
+import {
+  keepStoredOccurrence,
+  moveDraftStart,
+  moveDraftStartDay,
+} from '../../../domain/moveDraftStart';
 import { toDraft, type Parent, type SessionDraft } from '../../../domain/session';
 import { findSession, removeSession } from '../../../domain/sessionList';
 import { snapToNeighbours } from '../../../domain/snapToNeighbours';
 import { MINUTE_MS } from '../../../domain/timeRange';
-import { validateSession, type SessionError } from '../../../domain/validateSession';
+import {
+  isRunningTooLong,
+  validateSession,
+  type SessionError,
+} from '../../../domain/validateSession';
 import { useAppContext, useAppState } from '../../AppContext';
 import type { RouteParams } from '../../routes';
 
@@ -55,27 +59,30 @@ export function useSessionDraft({
     ? toDraft(session)
     : createDefaultDraft(otherSessions, parent, openedMs);
   const { startMs, endMs } = editedTimes ?? initialDraft;
-  const draft = snapToNeighbours({ parent, startMs, endMs }, initialDraft, otherSessions);
+  const pickedDraft = { parent, startMs, endMs };
+  const draft = snapToNeighbours(pickedDraft, initialDraft, otherSessions);
   const error = validateSession(draft, otherSessions, nowMs);
-  const isEndForgotten = endMs === null && error?.kind === 'tooLong';
   const suggestedEndMs =
-    endMs ?? clearedEndMs ?? (isEndForgotten ? startMs + targetMinutes * MINUTE_MS : nowMs);
+    endMs ??
+    clearedEndMs ??
+    (isRunningTooLong(draft, nowMs) ? startMs + targetMinutes * MINUTE_MS : nowMs);
+
+  function pickStart(mode: PickerTarget['mode'], pickedMs: number): SessionDraft {
+    if (mode === 'date') return moveDraftStartDay(pickedDraft, pickedMs, nowMs);
+    const movedDraft = moveDraftStart(pickedDraft, getTimeOfDay(pickedMs), nowMs);
+    return session ? keepStoredOccurrence(movedDraft, initialDraft.startMs, nowMs) : movedDraft;
+  }
+
+  function pickEnd(mode: PickerTarget['mode'], pickedMs: number): SessionDraft {
+    const pickedEndMs =
+      mode === 'date'
+        ? applyPickedDay(suggestedEndMs, pickedMs)
+        : applyPickedEndTime(draft, getTimeOfDay(pickedMs));
+    return { ...pickedDraft, endMs: pickedEndMs };
+  }
 
   function applyPickedValue({ field, mode }: PickerTarget, pickedMs: number): void {
-    const time = getTimeOfDay(pickedMs);
-    if (field === 'start') {
-      setEditedTimes(
-        mode === 'date'
-          ? { startMs: applyPickedDay(startMs, pickedMs), endMs }
-          : moveDraftStart({ parent, startMs, endMs }, time, nowMs),
-      );
-    } else {
-      const pickedEndMs =
-        mode === 'date'
-          ? applyPickedDay(suggestedEndMs, pickedMs)
-          : applyPickedEndTime(draft, time);
-      setEditedTimes({ startMs, endMs: pickedEndMs });
-    }
+    setEditedTimes(field === 'start' ? pickStart(mode, pickedMs) : pickEnd(mode, pickedMs));
   }
 
   function toggleRunning(): void {

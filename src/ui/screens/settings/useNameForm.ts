@@ -11,7 +11,6 @@ import {
   type ParentNames,
 } from '../../../domain/settings';
 import { useAppContext } from '../../AppContext';
-import { useParentNames } from '../../hooks/useParentNames';
 
 interface NameForm {
   names: ParentNames;
@@ -24,7 +23,7 @@ interface NameForm {
 export function useNameForm(): NameForm {
   const { store, dependencies } = useAppContext();
   const navigation = useNavigation();
-  const [names, setNames] = useState(useParentNames());
+  const [names, setNames] = useState(getParentNames(store.getState().settings));
   const [editedParent, setEditedParent] = useState<Parent>();
 
   function saveNames(): void {

@@ -28,7 +28,9 @@ export function BarLabel({
       <Text variant={canShowTimes ? 'bodyStrong' : 'minimum'} numberOfLines={lineCount}>
         {duration}
       </Text>
-      {canShowTimes && lineCount > timesLineCount && <Text variant="minimum">{times}</Text>}
+      {canShowTimes && lineCount > timesLineCount && (
+        <Text variant="minimum">{timesLineCount === 1 ? times : times.replace('– ', '–\n')}</Text>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { TimelineDay } from '../../../domain/buildTimeline';
+import { TIMELINE_DAYS, type TimelineDay } from '../../../domain/buildTimeline';
 import { RETENTION_DAYS } from '../../../domain/purgeSessions';
 import type { SleepSession } from '../../../domain/session';
 import { Text } from '../../components/Text';
@@ -58,7 +58,7 @@ export function DayList({ days, onEditSession }: DayListProps): ReactElement {
       windowSize={RENDER_WINDOW_SIZE}
       ListFooterComponent={
         <Text variant="caption" isMuted isCentered style={styles.retentionNote}>
-          {`Sleep older than 7 days is hidden here, and kept for ${RETENTION_DAYS} days.`}
+          {`Sleep older than ${TIMELINE_DAYS} days is hidden here, and kept for ${RETENTION_DAYS} days.`}
         </Text>
       }
     />

@@ -8,7 +8,7 @@ import { useAppState } from '../../AppContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useParentNames } from '../../hooks/useParentNames';
 import { formatSessionTimes } from '../../messages/sessionMessages';
-import { RADII } from '../../theme/metrics';
+import { PRESSED_OPACITY, RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { BarLabel } from './BarLabel';
 import type { BarLayout } from './layoutLane';
@@ -78,7 +78,7 @@ export function SessionBar({ layout, metrics, onPress }: SessionBarProps): React
 
 const styles = StyleSheet.create({
   touchArea: { position: 'absolute', left: 0, right: 0 },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   bar: { position: 'absolute', left: 0, right: 0 },
   roundedTop: { borderTopLeftRadius: RADII.bar, borderTopRightRadius: RADII.bar },
   roundedBottom: { borderBottomLeftRadius: RADII.bar, borderBottomRightRadius: RADII.bar },

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { buildTimeline } from '../../../domain/buildTimeline';
+import { buildTimeline, TIMELINE_DAYS } from '../../../domain/buildTimeline';
 import type { SleepSession } from '../../../domain/session';
 import { useAppState } from '../../AppContext';
 import { Button } from '../../components/Button';
@@ -36,7 +36,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactEl
         <ScrollView contentContainerStyle={styles.empty}>
           <StatusMessage
             title="No sleep logged yet."
-            paragraphs={['Sleep from the last 7 days shows here.']}
+            paragraphs={[`Sleep from the last ${TIMELINE_DAYS} days shows here.`]}
           />
         </ScrollView>
       ) : (

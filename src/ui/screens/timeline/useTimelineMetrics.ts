@@ -17,17 +17,25 @@ export interface TimelineMetrics {
 
 export const LANE_GAP = 10;
 
+// These are in points at the default text size.
+const LINE_HEIGHT = 20;
+const HOUR_HEIGHT = 44;
+const MIN_LANE_WIDTH_FOR_TIMES = 100;
+const WIDTHS_24_HOUR = { axisLabel: 58, timesOnOneLine: 108 };
+const WIDTHS_12_HOUR = { axisLabel: 72, timesOnOneLine: 155 };
+
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useLayout();
   const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
-  const axisWidth = SPACING.screen + (uses24HourClock ? 58 : 72) * fontScale;
+  const widths = uses24HourClock ? WIDTHS_24_HOUR : WIDTHS_12_HOUR;
+  const axisWidth = SPACING.screen + widths.axisLabel * fontScale;
   const laneWidth = (width - axisWidth - LANE_GAP - SPACING.screen) / 2;
   return {
-    headerHeight: 18 + 18 * fontScale,
-    hourHeight: 44 * Math.max(1, fontScale),
+    headerHeight: LINE_HEIGHT * fontScale + 2 * SPACING.small,
+    hourHeight: HOUR_HEIGHT * Math.max(1, fontScale),
     axisWidth,
-    lineHeight: 20 * fontScale,
-    canShowTimes: laneWidth / fontScale >= 100,
-    timesLineCount: laneWidth / fontScale >= (uses24HourClock ? 108 : 155) ? 1 : 2,
+    lineHeight: LINE_HEIGHT * fontScale,
+    canShowTimes: laneWidth / fontScale >= MIN_LANE_WIDTH_FOR_TIMES,
+    timesLineCount: laneWidth / fontScale >= widths.timesOnOneLine ? 1 : 2,
   };
 }

@@ -47,16 +47,18 @@ export function DailyChart(): ReactElement {
   return (
     <TotalsCard title="Sleep per day" note={`- - target ${formatHoursMinutes(targetMinutes)}`}>
       {selectedDay && (
-        <View aria-hidden style={styles.readout}>
+        <View aria-hidden style={[styles.wrappingRow, styles.readout]}>
           <Text variant="bodyStrong" style={styles.readoutDate}>
             {selectedDay === today ? 'Today so far' : formatter.formatDate(selectedDay.day.startMs)}
           </Text>
-          {PARENTS.map((parent) => (
-            <Text key={parent} variant="bodyStrong">
-              <ParentName parent={parent} variant="body" />{' '}
-              {formatHoursMinutes(selectedDay.totalMin[parent])}
-            </Text>
-          ))}
+          <View style={styles.wrappingRow}>
+            {PARENTS.map((parent) => (
+              <Text key={parent} variant="bodyStrong">
+                <ParentName parent={parent} variant="body" />{' '}
+                {formatHoursMinutes(selectedDay.totalMin[parent])}
+              </Text>
+            ))}
+          </View>
         </View>
       )}
       <View style={styles.plot}>
@@ -114,12 +116,8 @@ export function DailyChart(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.gap,
-    paddingVertical: 6,
-  },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.gap },
+  readout: { paddingVertical: 6 },
   readoutDate: { flexGrow: 1 },
   plot: { flexDirection: 'row', marginHorizontal: -SPACING.small, marginBottom: -4 },
   column: { flex: 1 },

@@ -11,6 +11,7 @@ import {
 import type { Parent } from '../../../domain/session';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
+import { preventLineBreaks } from '../../preventLineBreaks';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ParentColumns } from './ParentColumns';
@@ -47,7 +48,7 @@ export function WindowCard({ title, targetMinutes, getFigures }: WindowCardProps
           <Text variant="heading" color={accent}>
             {formatDebtValue(debtMin)}
           </Text>{' '}
-          {getDebtLabel(debtMin).replace(' ', '\u00A0')}
+          {preventLineBreaks(getDebtLabel(debtMin))}
         </Text>
       </>
     );
