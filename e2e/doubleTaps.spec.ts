@@ -11,7 +11,9 @@ test.beforeEach(({ page }) => openApp(page, { now: NOW_MS, sessions: SESSIONS })
 /** The second tap reaches whichever control the first one has put at that position. */
 async function doubleTap(page, name) {
   const { x, y, width, height } = await getButton(page, name).boundingBox();
-  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 10 });
+  // With the clock paused, the interval between the taps does not depend on the machine's speed.
+  await page.clock.pauseAt(NOW_MS + 1000);
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 50 });
 }
 
 test("a double tap on an adjustment does not stop the other parent's sleep", async ({ page }) => {

@@ -142,9 +142,9 @@ describe('start and stop', () => {
   test('the notice isolates a right-to-left name from the time', async () => {
     await renderApp({ settings: buildSettings({ parentAName: 'ليلى' }) });
 
-    await pressStart('\u2068ليلى\u2069');
+    await pressStart('\u200E\u2068ليلى\u2069');
 
-    expect(screen.getByText('\u2068ليلى\u2069 fell asleep at 03:12')).toBeOnTheScreen();
+    expect(screen.getByText('\u200E\u2068ليلى\u2069 fell asleep at 03:12')).toBeOnTheScreen();
   });
 
   test('a failed start shows the message and leaves the parent awake', async () => {

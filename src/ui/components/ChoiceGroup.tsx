@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     borderWidth: BORDER_WIDTH,
-    padding: SPACING.small,
+    paddingHorizontal: 4,
+    paddingVertical: SPACING.small,
   },
 });

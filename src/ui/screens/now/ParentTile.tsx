@@ -65,7 +65,7 @@ export function ParentTile({
           {stateText.prefix}
           <Figure
             value={stateText.figure}
-            variant={needsFix && isShortScreen ? 'title' : regularVariant}
+            variant={needsFix && isShortScreen ? 'heading' : regularVariant}
           />
         </Text>
       </FadeIn>
@@ -74,7 +74,13 @@ export function ParentTile({
       ) : (
         <HistoryBar parent={parent} figures={figures} isAsleep={isAsleep} />
       )}
-      <View style={[styles.actions, !isSingleColumn && styles.actionRow]}>
+      <View
+        style={[
+          styles.actions,
+          !isSingleColumn && styles.actionRow,
+          !isShortScreen && styles.spacedActions,
+        ]}
+      >
         <Button
           label={isAsleep ? 'Stop' : 'Start'}
           spokenLabel={`${name}, ${stateText.spoken}, ${isAsleep ? 'stop' : 'start'}`}
@@ -102,8 +108,9 @@ export function ParentTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: 6, paddingBottom: SPACING.card },
   shortTile: { gap: 4, paddingTop: 10, paddingBottom: SPACING.gap },
-  shortTileWithBanner: { paddingTop: 6, paddingBottom: 10 },
-  actions: { gap: 10, marginTop: 4 },
+  shortTileWithBanner: { paddingTop: 5, paddingBottom: 8 },
+  actions: { gap: 10 },
+  spacedActions: { marginTop: 4 },
   actionRow: { flexDirection: 'row' },
   toggle: { flexGrow: 1, flexShrink: 1 },
   adjust: { minWidth: 76 },
