@@ -2,12 +2,15 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createNotice, type AppState, type NoticeContent } from './appState';
 
-interface Change {
+export interface ChangeNotices {
+  successNotice?: NoticeContent;
+  failureNotice?: NoticeContent;
+}
+
+interface Change extends ChangeNotices {
   /** Writes to storage. Throws on failure. */
   persist(): void;
   nextState: Partial<AppState>;
-  successNotice?: NoticeContent;
-  failureNotice?: NoticeContent;
 }
 
 /**

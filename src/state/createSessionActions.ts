@@ -18,15 +18,8 @@ import {
 } from '../domain/sessionList';
 import { validateSession } from '../domain/validateSession';
 import type { AppDependencies } from '../ports';
-import { saveValue } from '../storage/saveValue';
-import {
-  createNotice,
-  selectActiveNotice,
-  type AppState,
-  type NoticeContent,
-  type SessionChange,
-} from './appState';
-import { commitChange } from './commitChange';
+import { createNotice, selectActiveNotice, type AppState, type SessionChange } from './appState';
+import { commitSessions } from './commitSessions';
 
 type SaveResult = 'saved' | 'invalid' | 'failed';
 
@@ -46,15 +39,6 @@ export function createSessionActions(
 ): SessionActions {
   const lastStartTapMs = mapParents(() => -Infinity);
 
-  function commitSessions(
-    sessions: SleepSession[],
-    nowMs: number,
-    notices?: { successNotice?: NoticeContent; failureNotice?: NoticeContent },
-  ): boolean {
-    const persist = (): void => saveValue(storage, 'sessions', sessions);
-    return commitChange(store, nowMs, { persist, nextState: { sessions }, ...notices });
-  }
-
   /** With `changeKind`, the write can be undone. */
   function commitDraft(
     draft: SessionDraft,
@@ -65,7 +49,8 @@ export function createSessionActions(
     const session = previousSession
       ? updateSession(previousSession, draft, nowMs)
       : createSession(draft, generateId(), nowMs);
-    return commitSessions(upsertSession(store.getState().sessions, session), nowMs, {
+    const sessions = upsertSession(store.getState().sessions, session);
+    return commitSessions(store, storage, sessions, nowMs, {
       successNotice: changeKind && {
         kind: 'changed',
         change: { kind: changeKind, session, previousSession },
@@ -120,7 +105,9 @@ export function createSessionActions(
       const restoredSessions = change.previousSession
         ? upsertSession(sessions, change.previousSession)
         : removeSession(sessions, change.session.id);
-      commitSessions(restoredSessions, nowMs, { failureNotice: { kind: 'undoFailed', change } });
+      commitSessions(store, storage, restoredSessions, nowMs, {
+        failureNotice: { kind: 'undoFailed', change },
+      });
     },
 
     saveSession(draft, sessionId) {
@@ -129,7 +116,8 @@ export function createSessionActions(
     },
 
     deleteSession(sessionId) {
-      return commitSessions(removeSession(store.getState().sessions, sessionId), clock.getNowMs());
+      const sessions = removeSession(store.getState().sessions, sessionId);
+      return commitSessions(store, storage, sessions, clock.getNowMs());
     },
   };
 }

@@ -9,9 +9,8 @@ import { planImport } from '../domain/csv/planImport';
 import { createSession } from '../domain/session';
 import { getParentNames } from '../domain/settings';
 import type { AppDependencies } from '../ports';
-import { saveValue } from '../storage/saveValue';
 import type { AppState } from './appState';
-import { commitChange } from './commitChange';
+import { commitSessions } from './commitSessions';
 
 export interface TransferActions {
   /** Also resolves to 'shared' when the user cancels the share sheet. */
@@ -65,9 +64,7 @@ export function createTransferActions(
       if (newDrafts.length === 0) return true;
 
       const newSessions = newDrafts.map((draft) => createSession(draft, generateId(), nowMs));
-      const sessions = [...storedSessions, ...newSessions];
-      const persist = (): void => saveValue(storage, 'sessions', sessions);
-      return commitChange(store, nowMs, { persist, nextState: { sessions } });
+      return commitSessions(store, storage, [...storedSessions, ...newSessions], nowMs);
     },
   };
 }
