@@ -147,6 +147,12 @@ describe('start and stop', () => {
     expect(screen.getByText('\u200E\u2068ليلى\u2069 fell asleep at 03:12')).toBeOnTheScreen();
   });
 
+  test('a right-to-left name of 8 characters has the size of a short name', async () => {
+    await renderApp({ settings: buildSettings({ parentAName: 'عبدالملك' }) });
+
+    expect(screen.getByText('Alex')).toHaveStyle({ fontSize: 24 });
+  });
+
   test('a failed start shows the message and leaves the parent awake', async () => {
     const app = await renderApp();
     app.storage.main.failsWrites = true;
