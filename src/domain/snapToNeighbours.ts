@@ -1,5 +1,6 @@
 import { getOccupiedRange, toDraft, type SessionDraft, type SleepSession } from './session';
-import { isInSameMinute } from './timeRange';
+import { selectSessionsSince } from './sessionList';
+import { isInSameMinute, MINUTE_MS } from './timeRange';
 
 /**
  * Moves each time that differs from `initialDraft` to a neighbour's boundary in the same minute,
@@ -14,7 +15,10 @@ export function snapToNeighbours(
   const pickedEndMs = draft.endMs === initialDraft.endMs ? null : draft.endMs;
   if (!isStartPicked && pickedEndMs === null) return draft;
 
-  const neighbours = otherSessions.filter(({ parent }) => parent === draft.parent).map(toDraft);
+  const sinceMs = Math.min(draft.startMs, pickedEndMs ?? draft.startMs) - MINUTE_MS;
+  const neighbours = selectSessionsSince(otherSessions, sinceMs)
+    .filter(({ parent }) => parent === draft.parent)
+    .map(toDraft);
   const previousEndsMs = neighbours
     .map((neighbour) => getOccupiedRange(neighbour).endMs)
     .filter((endMs) => isStartPicked && isInSameMinute(endMs, draft.startMs));

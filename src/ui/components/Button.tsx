@@ -21,7 +21,7 @@ interface ButtonProps {
   textVariant?: TextVariant;
   icon?: LucideIcon;
   isIconFilled?: boolean;
-  /** Puts the icon above a small label. */
+  /** Puts the icon above the label. */
   isStacked?: boolean;
   isDisabled?: boolean;
   guardsDoubleTap?: boolean;
@@ -50,7 +50,7 @@ export function Button({
   icon,
   isIconFilled = false,
   isStacked = false,
-  textVariant = isStacked ? 'label' : 'button',
+  textVariant = 'button',
   isDisabled = false,
   guardsDoubleTap,
   style,

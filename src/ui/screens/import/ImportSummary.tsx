@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan } from '../../../domain/csv/planImport';
@@ -17,12 +17,18 @@ import { SPACING } from '../../theme/metrics';
 // A file can have 20,000 rejected rows or distinct names, so the lists grow a page at a time.
 const PAGE_SIZE = 20;
 
-function PagedList({ label, items }: { label: string; items: ReactNode[] }): ReactElement | null {
+interface PagedListProps<Item> {
+  label: string;
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+}
+
+function PagedList<Item>({ label, items, renderItem }: PagedListProps<Item>): ReactElement | null {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   return (
     <Section label={label}>
-      <Card style={styles.card}>{items.slice(0, visibleCount)}</Card>
+      <Card style={styles.card}>{items.slice(0, visibleCount).map(renderItem)}</Card>
       {items.length > visibleCount && (
         <Button
           label="Show more"
@@ -50,12 +56,13 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
       </SpokenGroup>
       <PagedList
         label="Whose sleep"
-        items={plan.assignments.map(({ nameInFile, parent, rowCount }) => (
+        items={plan.assignments}
+        renderItem={({ nameInFile, parent, rowCount }) => (
           <Text key={`${parent}:${nameInFile}`}>
             {`${formatCount(rowCount, 'row')} for ${nameInFile ? `"${isolateName(nameInFile)}"` : `parent ${parent}`} ${rowCount === 1 ? 'goes' : 'go'} to `}
             <ParentName parent={parent} variant="bodyStrong" />
           </Text>
-        ))}
+        )}
       />
       <Section label="Left out">
         <Card style={styles.card}>
@@ -73,11 +80,12 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
       </Section>
       <PagedList
         label="Rows that can't be imported"
-        items={plan.rejectedRows.map((row) => (
+        items={plan.rejectedRows}
+        renderItem={(row) => (
           <Text key={row.rowNumber} variant="caption">
             {getRejectedRowMessage(row)}
           </Text>
-        ))}
+        )}
       />
     </>
   );

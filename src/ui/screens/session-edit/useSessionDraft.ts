@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { applyPickedDay, applyPickedEndTime, getTimeOfDay } from '../../../domain/applyPickedTime';
 import { createDefaultDraft } from '../../../domain/createDefaultDraft';
@@ -55,9 +55,10 @@ export function useSessionDraft({
   const [clearedEndMs, setClearedEndMs] = useState<number>();
 
   // Until a time is edited, the default times of a new session follow the selected parent.
-  const initialDraft = session
-    ? toDraft(session)
-    : createDefaultDraft(otherSessions, parent, openedMs);
+  const initialDraft = useMemo(
+    () => (session ? toDraft(session) : createDefaultDraft(otherSessions, parent, openedMs)),
+    [session, otherSessions, parent, openedMs],
+  );
   const { startMs, endMs } = editedTimes ?? initialDraft;
   const pickedDraft = { parent, startMs, endMs };
   const draft = snapToNeighbours(pickedDraft, initialDraft, otherSessions);

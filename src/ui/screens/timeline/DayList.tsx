@@ -34,7 +34,10 @@ export function DayList({ days, onEditSession }: DayListProps): ReactElement {
     return (
       <View style={{ height, paddingTop }}>
         {kind === 'header' ? (
-          <DayHeader dailyTotal={timelineDay} isToday={isToday} />
+          <DayHeader
+            dailyTotal={{ day: timelineDay.day, totalMin: timelineDay.totalMin }}
+            isToday={isToday}
+          />
         ) : (
           <DayLanes timelineDay={timelineDay} isToday={isToday} onEditSession={onEditSession} />
         )}
